@@ -1,0 +1,3 @@
+import type { StackScreens } from '../../shared/navigation';
+
+export const boardScreens: StackScreens = {};

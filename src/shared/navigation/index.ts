@@ -1,0 +1,2 @@
+export { navigationRef } from './navigationRef';
+export type { RootStackParamList, RouteName, ScreenProps, StackScreens, TabParamList } from './routes';
