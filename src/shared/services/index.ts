@@ -1,0 +1,3 @@
+export { ServicesProvider, useServices } from './ServicesProvider';
+export type * from './types';
+export { useIsAppActive } from './useIsAppActive';
