@@ -1,0 +1,1 @@
+export { useSyncStatus, type SyncStatus } from './syncStatus';
