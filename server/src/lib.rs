@@ -1,1 +1,3 @@
 //! Server of Madang.
+
+pub mod search;
