@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
+import { OfflineProvider } from '../../shared/offline';
 import { useOptionalSession } from '../../shared/session';
+import { WriteQueueProvider } from '../../shared/writeQueue';
 import { useLiveUpdates } from './useLiveUpdates';
 
 function SignedInProviders({ children }: { children: ReactNode }) {
   useLiveUpdates();
-  return <>{children}</>;
+  return (
+    <OfflineProvider>
+      <WriteQueueProvider>{children}</WriteQueueProvider>
+    </OfflineProvider>
+  );
 }
 
 /** Mounts what runs only while a user is signed in. A building may not be selected yet. */

@@ -1,4 +1,5 @@
 import type { PushPayload } from '../services';
+import type { Schemas } from './types';
 
 export interface ResourceChange {
   buildingId: string;
@@ -6,7 +7,22 @@ export interface ResourceChange {
   id: string;
 }
 
+/** `userId` has read the conversation up to the message at `upToSequence`. */
+export interface ReadUpdate {
+  buildingId: string;
+  conversationId: string;
+  userId: string;
+  upToMessageId: string;
+  upToSequence: number;
+}
+
+export type SendAcknowledgement =
+  | { sentAt: string; sequence: number }
+  | { error: { code: string; message: string } };
+
 export interface ServerEvents {
+  'message:new': (message: Schemas['Message']) => void;
+  'read:update': (update: ReadUpdate) => void;
   'resource:changed': (change: ResourceChange) => void;
   /** The server may have missed events, so the client refetches everything. */
   resync: () => void;
@@ -14,6 +30,10 @@ export interface ServerEvents {
 }
 
 export interface ClientEvents {
+  'message:send': (
+    message: { id: string; conversationId: string; body: string },
+    acknowledge: (acknowledgement: SendAcknowledgement) => void,
+  ) => void;
   'message:read': (marker: {
     conversationId: string;
     upToMessageId: string;

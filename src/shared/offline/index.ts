@@ -1,1 +1,3 @@
+export { OfflineProvider } from './OfflineProvider';
 export { useSyncStatus, type SyncStatus } from './syncStatus';
+export { useAssertOnline } from './useAssertOnline';

@@ -26,14 +26,12 @@ const RETRYABLE_CLIENT_STATUSES = [408, 429];
 function isRefusal(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
-    !error.isNetworkError &&
-    error.status >= 400 &&
-    error.status < 500 &&
+    !error.isTransient &&
     !RETRYABLE_CLIENT_STATUSES.includes(error.status)
   );
 }
 
-/** A stopped queue must send nothing more, because the API client may now hold another account's token. */
+/** A stopped queue sends nothing more, because the next session's queue owns its writes. */
 function assertNotAborted(signal: AbortSignal) {
   if (signal.aborted) {
     throw new Error('The write queue stopped during an attempt.');

@@ -22,7 +22,7 @@ type QueueEvent =
   | { type: 'WRITES_CHANGED' }
   | { type: 'NETWORK_AVAILABLE' }
   | { type: 'NETWORK_LOST' }
-  | { type: 'SERVER_REACHED' }
+  | { type: 'RETRY_NOW' }
   | { type: 'DELIVERY_ENDED'; sequence: number }
   | { type: 'SESSION_REFUSED' };
 
@@ -155,7 +155,7 @@ export const queueMachine = setup({
       entry: ['skipBackoffs', 'startDeliveries'],
       on: {
         NETWORK_LOST: 'offline',
-        SERVER_REACHED: { actions: 'skipBackoffs' },
+        RETRY_NOW: { actions: 'skipBackoffs' },
         WRITES_CHANGED: { actions: 'startDeliveries' },
         DELIVERY_ENDED: { actions: ['removeDelivery', 'startDeliveries'] },
       },

@@ -14,8 +14,7 @@ export type StoredRequest = {
 
 /** An image that the server has (`id`), one on the device (`file`), or both once it is uploaded. */
 export type QueuedImage =
-  | { id: string; file?: undefined }
-  | { id?: string; file: LocalImage };
+  { id: string; file?: undefined } | { id?: string; file: LocalImage };
 
 export type NewWrite = {
   kind: WriteKind;

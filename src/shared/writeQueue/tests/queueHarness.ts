@@ -23,7 +23,11 @@ export function buildWrite(
   itemId: string,
   { text = itemId, ...rest }: Partial<NewWrite> & { text?: string } = {},
 ): NewWrite {
-  const methods = { create: 'post', update: 'patch', delete: 'delete' } as const;
+  const methods = {
+    create: 'post',
+    update: 'patch',
+    delete: 'delete',
+  } as const;
   return {
     kind: 'post',
     operation,
@@ -74,7 +78,9 @@ function createServer() {
         throw createError(404);
       }
       const isReplay =
-        method === 'post' ? item !== undefined : exists && item.text === body?.text;
+        method === 'post'
+          ? item !== undefined
+          : exists && item.text === body?.text;
       if (!isReplay) {
         items.set(id, body ?? 'tombstone');
         server.effects.push([method, id, body?.text].join(' ').trim());

@@ -28,7 +28,10 @@ const stepsArbitrary = fc.array(
 );
 
 /** Runs `steps`, then restarts on a working network until the queue is empty. */
-async function runSteps(steps: Step[], chooseWrite: (choice: number) => NewWrite) {
+async function runSteps(
+  steps: Step[],
+  chooseWrite: (choice: number) => NewWrite,
+) {
   const { server, storedValues, startApp } = createHarness();
   let app = startApp();
   for (const step of steps) {
