@@ -11,8 +11,8 @@ type Step =
   | { type: 'fault'; fault: Fault }
   | { type: 'write'; choice: number };
 
-const stepsArbitrary = fc.array(
-  fc.oneof<fc.Arbitrary<Step>[]>(
+const stepsArbitrary: fc.Arbitrary<Step[]> = fc.array(
+  fc.oneof(
     fc.record({ type: fc.constant('write'), choice: fc.nat(99) }),
     fc.record({ type: fc.constant('write'), choice: fc.nat(99) }),
     fc.record({
