@@ -62,7 +62,7 @@ export const en = {
     message: "What you entered hasn't been saved.",
     keepEditing: 'Keep editing',
   },
-  photos: { label: 'Photo {{position}} of {{total}}' },
+  photos: { label: 'Photo {{position}} of {{total}}', previous: 'Previous photo', next: 'Next photo' },
   time: {
     justNow: 'Just now',
     minutesAgo: '{{count}}m ago',
@@ -143,7 +143,7 @@ export const ko: Translation<typeof en> = {
     message: '입력한 내용이 저장되지 않습니다.',
     keepEditing: '계속 작성',
   },
-  photos: { label: '사진 {{total}}장 중 {{position}}번째' },
+  photos: { label: '사진 {{total}}장 중 {{position}}번째', previous: '이전 사진', next: '다음 사진' },
   time: {
     justNow: '방금 전',
     minutesAgo: '{{count}}분 전',

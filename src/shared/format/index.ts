@@ -1,0 +1,5 @@
+export type { DateInput, Format } from './createFormat';
+export { getErrorMessage } from './errorMessage';
+export { countCharacters } from './text';
+export { convertFromWallClock, convertToWallClock } from './timeZone';
+export { TimeZoneContext, useFormat, useTimeZone } from './useFormat';
