@@ -1,9 +1,12 @@
 const palette = require('./src/shared/ui/theme/palette.json');
 
-const convertToKebabCase = name => name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
+const convertToKebabCase = name =>
+  name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 
 const convertToRgbChannels = hexColor =>
-  [1, 3, 5].map(offset => parseInt(hexColor.slice(offset, offset + 2), 16)).join(' ');
+  [1, 3, 5]
+    .map(offset => parseInt(hexColor.slice(offset, offset + 2), 16))
+    .join(' ');
 
 const createVariables = colors =>
   Object.fromEntries(

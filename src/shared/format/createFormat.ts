@@ -49,25 +49,44 @@ const areaFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
 
 export type Format = ReturnType<typeof createFormat>;
 
-export function createFormat(language: Language, timeZone: string | undefined, getNow = () => new Date()) {
+export function createFormat(
+  language: Language,
+  timeZone: string | undefined,
+  getNow = () => new Date(),
+) {
   const t = i18n.getFixedT(language, 'common');
   const patterns = PATTERNS[language];
 
   function getWallClock(input: DateInput): Date {
-    return typeof input === 'string' && CALENDAR_DATE.test(input) ? parseISO(input) : convertToWallClock(new Date(input), timeZone);
+    return typeof input === 'string' && CALENDAR_DATE.test(input)
+      ? parseISO(input)
+      : convertToWallClock(new Date(input), timeZone);
   }
 
-  const formatPattern = (input: DateInput, pattern: string) => format(getWallClock(input), pattern, { locale: LOCALES[language] });
-  const isCurrentYear = (input: DateInput) => getWallClock(input).getFullYear() === getWallClock(getNow()).getFullYear();
-  const countDaysFromToday = (input: DateInput) => differenceInCalendarDays(getWallClock(input), getWallClock(getNow()));
-  const countMinutesFromNow = (input: DateInput) => (new Date(input).getTime() - getNow().getTime()) / MILLISECONDS_PER_MINUTE;
+  const formatPattern = (input: DateInput, pattern: string) =>
+    format(getWallClock(input), pattern, { locale: LOCALES[language] });
+  const isCurrentYear = (input: DateInput) =>
+    getWallClock(input).getFullYear() === getWallClock(getNow()).getFullYear();
+  const countDaysFromToday = (input: DateInput) =>
+    differenceInCalendarDays(getWallClock(input), getWallClock(getNow()));
+  const countMinutesFromNow = (input: DateInput) =>
+    (new Date(input).getTime() - getNow().getTime()) / MILLISECONDS_PER_MINUTE;
 
-  const formatLocalDate = (input: DateInput) => formatPattern(input, 'yyyy-MM-dd');
+  const formatLocalDate = (input: DateInput) =>
+    formatPattern(input, 'yyyy-MM-dd');
   const formatTime = (input: DateInput) => formatPattern(input, patterns.time);
-  const formatShortDate = (input: DateInput) => formatPattern(input, isCurrentYear(input) ? patterns.shortDate : patterns.shortDateWithYear);
-  const formatDateTime = (input: DateInput) => formatShortDate(input) + DATE_TIME_SEPARATORS[language] + formatTime(input);
+  const formatShortDate = (input: DateInput) =>
+    formatPattern(
+      input,
+      isCurrentYear(input) ? patterns.shortDate : patterns.shortDateWithYear,
+    );
+  const formatDateTime = (input: DateInput) =>
+    formatShortDate(input) + DATE_TIME_SEPARATORS[language] + formatTime(input);
 
-  function formatDateTimeRange(start: DateInput, end?: DateInput | null): string {
+  function formatDateTimeRange(
+    start: DateInput,
+    end?: DateInput | null,
+  ): string {
     if (!end || new Date(start).getTime() === new Date(end).getTime()) {
       return formatDateTime(start);
     }
@@ -97,12 +116,19 @@ export function createFormat(language: Language, timeZone: string | undefined, g
       return t('time.minutesAgo', { count: minuteCount });
     }
     if (minuteCount < MINUTES_PER_DAY) {
-      return t('time.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+      return t('time.hoursAgo', {
+        count: Math.floor(minuteCount / MINUTES_PER_HOUR),
+      });
     }
     if (minuteCount < RELATIVE_DAY_LIMIT * MINUTES_PER_DAY) {
-      return t('time.daysAgo', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
+      return t('time.daysAgo', {
+        count: Math.floor(minuteCount / MINUTES_PER_DAY),
+      });
     }
-    return formatPattern(input, isCurrentYear(input) ? patterns.monthDay : patterns.date);
+    return formatPattern(
+      input,
+      isCurrentYear(input) ? patterns.monthDay : patterns.date,
+    );
   }
 
   function formatTimeLeft(deadline: DateInput): string {
@@ -114,9 +140,13 @@ export function createFormat(language: Language, timeZone: string | undefined, g
       return t('time.minutesLeft', { count: minuteCount });
     }
     if (minuteCount < MINUTES_PER_DAY) {
-      return t('time.hoursLeft', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+      return t('time.hoursLeft', {
+        count: Math.floor(minuteCount / MINUTES_PER_HOUR),
+      });
     }
-    return t('time.daysLeft', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
+    return t('time.daysLeft', {
+      count: Math.floor(minuteCount / MINUTES_PER_DAY),
+    });
   }
 
   return {
@@ -129,14 +159,21 @@ export function createFormat(language: Language, timeZone: string | undefined, g
     dateTime: formatDateTime,
     dateTimeRange: formatDateTimeRange,
     /** The time alone for today, and the date and time otherwise. */
-    recentTime: (input: DateInput) => (countDaysFromToday(input) === 0 ? formatTime(input) : formatDateTime(input)),
+    recentTime: (input: DateInput) =>
+      countDaysFromToday(input) === 0
+        ? formatTime(input)
+        : formatDateTime(input),
     day: formatDay,
     relativeTime: formatRelativeTime,
     timeLeft: formatTimeLeft,
     localDate: formatLocalDate,
     number: (value: number) => integerFormat.format(value),
-    area: (squareMeters: number | string) => `${areaFormat.format(Number(squareMeters))} m²`,
+    area: (squareMeters: number | string) =>
+      `${areaFormat.format(Number(squareMeters))} m²`,
     percent: (percent: number) => `${percent.toFixed(1)}%`,
-    floor: (floor: number) => t(floor < 0 ? 'floor.basement' : 'floor.aboveGround', { level: Math.abs(floor) }),
+    floor: (floor: number) =>
+      t(floor < 0 ? 'floor.basement' : 'floor.aboveGround', {
+        level: Math.abs(floor),
+      }),
   };
 }

@@ -1,6 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useTranslation } from '../i18n';
@@ -21,13 +25,26 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-export function FormScreen<Input extends FieldValues, Output>({ title, form, submitLabel, onSubmit, secondaryAction, hasUnsavedChanges = false, isDestructive = false, actions, children }: FormScreenProps<Input, Output>) {
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  secondaryAction,
+  hasUnsavedChanges = false,
+  isDestructive = false,
+  actions,
+  children,
+}: FormScreenProps<Input, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
-  const { createSubmitHandler, errorMessage, isSubmitting, isSubmittingRef } = useFormSubmit(form);
-  const [pressedButton, setPressedButton] = useState<'primary' | 'secondary'>('primary');
+  const { createSubmitHandler, errorMessage, isSubmitting, isSubmittingRef } =
+    useFormSubmit(form);
+  const [pressedButton, setPressedButton] = useState<'primary' | 'secondary'>(
+    'primary',
+  );
 
   usePreventRemove(isDirty || hasUnsavedChanges, async ({ data }) => {
     const canLeave =
@@ -44,7 +61,10 @@ export function FormScreen<Input extends FieldValues, Output>({ title, form, sub
     }
   });
 
-  function getButtonProps(button: typeof pressedButton, submitValues: (values: Output) => unknown) {
+  function getButtonProps(
+    button: typeof pressedButton,
+    submitValues: (values: Output) => unknown,
+  ) {
     return {
       isLoading: isSubmitting && pressedButton === button,
       isDisabled: isSubmitting && pressedButton !== button,
@@ -57,10 +77,24 @@ export function FormScreen<Input extends FieldValues, Output>({ title, form, sub
 
   const footer = (
     <>
-      {errorMessage !== null && <Callout tone="danger" message={errorMessage} />}
+      {errorMessage !== null && (
+        <Callout tone="danger" message={errorMessage} />
+      )}
       <View className="flex-row gap-3">
-        {secondaryAction && <Button variant="secondary" className="flex-1" label={secondaryAction.label} {...getButtonProps('secondary', secondaryAction.onSubmit)} />}
-        <Button variant={isDestructive ? 'destructive' : 'primary'} className="flex-1" label={submitLabel} {...getButtonProps('primary', onSubmit)} />
+        {secondaryAction && (
+          <Button
+            variant="secondary"
+            className="flex-1"
+            label={secondaryAction.label}
+            {...getButtonProps('secondary', secondaryAction.onSubmit)}
+          />
+        )}
+        <Button
+          variant={isDestructive ? 'destructive' : 'primary'}
+          className="flex-1"
+          label={submitLabel}
+          {...getButtonProps('primary', onSubmit)}
+        />
       </View>
     </>
   );

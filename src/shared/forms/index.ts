@@ -1,5 +1,10 @@
 export { countCharacters } from '../format';
-export { FormDateTimeField, FormSelectField, FormSwitchRow, FormTextField } from './fields';
+export {
+  FormDateTimeField,
+  FormSelectField,
+  FormSwitchRow,
+  FormTextField,
+} from './fields';
 export { FormScreen } from './FormScreen';
 export { emailSchema, textSchema } from './schemas';
 export { useFormSubmit } from './useFormSubmit';

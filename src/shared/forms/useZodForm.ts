@@ -4,10 +4,18 @@ import type { z } from 'zod';
 
 import { i18n } from '../i18n';
 
-export function useZodForm<Input extends FieldValues, Output extends FieldValues>(schema: z.ZodType<Output, Input>, defaultValues: NoInfer<DefaultValues<Input>>) {
+export function useZodForm<
+  Input extends FieldValues,
+  Output extends FieldValues,
+>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+) {
   return useForm<Input, unknown, Output>({
     // Replaces zod's English default for a rule that has no message of its own.
-    resolver: zodResolver(schema, { error: () => i18n.t('validation.required') }),
+    resolver: zodResolver(schema, {
+      error: () => i18n.t('validation.required'),
+    }),
     defaultValues,
   });
 }

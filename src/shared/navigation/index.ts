@@ -1,2 +1,8 @@
 export { navigationRef } from './navigationRef';
-export type { RootStackParamList, RouteName, ScreenProps, StackScreens, TabParamList } from './routes';
+export type {
+  RootStackParamList,
+  RouteName,
+  ScreenProps,
+  StackScreens,
+  TabParamList,
+} from './routes';

@@ -2,7 +2,12 @@ export { clsx as cn } from 'clsx';
 
 export { Avatar } from './components/Avatar';
 export { Badge, CountBadge, formatBadgeCount } from './components/Badge';
-export { Button, FloatingActionButton, IconButton, type Action } from './components/Button';
+export {
+  Button,
+  FloatingActionButton,
+  IconButton,
+  type Action,
+} from './components/Button';
 export { Callout } from './components/Callout';
 export { Card, Divider } from './components/Card';
 export { Icon, IconTile, type IconComponent } from './components/Icon';
@@ -30,10 +35,27 @@ export { Screen, useContentEndPadding } from './layout/Screen';
 export { ScreenHeader, TabHeaderActionsContext } from './layout/ScreenHeader';
 export { ScreenScroll } from './layout/ScreenScroll';
 export type { ActionSheetOption } from './overlays/ActionSheet';
-export { OverlayProvider, useActionSheet, useConfirm, useToast } from './overlays/OverlayProvider';
+export {
+  OverlayProvider,
+  useActionSheet,
+  useConfirm,
+  useToast,
+} from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { EmptyState, type EmptyStateProps } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { QueryView } from './states/QueryView';
-export { CardListSkeleton, DetailSkeleton, GridSkeleton, RowListSkeleton, Skeleton, SkeletonGroup } from './states/Skeleton';
-export { useTheme, type ContentColor, type ThemeColors, type Tone } from './theme/theme';
+export {
+  CardListSkeleton,
+  DetailSkeleton,
+  GridSkeleton,
+  RowListSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from './states/Skeleton';
+export {
+  useTheme,
+  type ContentColor,
+  type ThemeColors,
+  type Tone,
+} from './theme/theme';

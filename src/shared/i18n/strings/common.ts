@@ -21,7 +21,13 @@ export const en = {
   seeAll: 'See all',
   send: 'Send',
   roles: { manager: 'Manager', owner: 'Owner', tenant: 'Tenant' },
-  tabs: { home: 'Home', notices: 'Notices', board: 'Board', calendar: 'Calendar', more: 'More' },
+  tabs: {
+    home: 'Home',
+    notices: 'Notices',
+    board: 'Board',
+    calendar: 'Calendar',
+    more: 'More',
+  },
   labelWithCount: '{{label}}, {{count}} new',
   lastSynced: 'Last synced {{time}}',
   noMatch: {
@@ -38,7 +44,8 @@ export const en = {
     nextPage: "Couldn't load more.",
     unexpected: 'Something went wrong. Please try again.',
     crashTitle: 'Something went wrong',
-    crashMessage: 'This screen stopped working. Everything you saved or sent is safe.',
+    crashMessage:
+      'This screen stopped working. Everything you saved or sent is safe.',
     crashAction: 'Back to Home',
   },
   fields: {
@@ -62,7 +69,11 @@ export const en = {
     message: "What you entered hasn't been saved.",
     keepEditing: 'Keep editing',
   },
-  photos: { label: 'Photo {{position}} of {{total}}', previous: 'Previous photo', next: 'Next photo' },
+  photos: {
+    label: 'Photo {{position}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
   time: {
     justNow: 'Just now',
     minutesAgo: '{{count}}m ago',
@@ -102,7 +113,13 @@ export const ko: Translation<typeof en> = {
   seeAll: '전체 보기',
   send: '보내기',
   roles: { manager: '관리자', owner: '소유자', tenant: '입주자' },
-  tabs: { home: '홈', notices: '공지', board: '게시판', calendar: '일정', more: '더보기' },
+  tabs: {
+    home: '홈',
+    notices: '공지',
+    board: '게시판',
+    calendar: '일정',
+    more: '더보기',
+  },
   labelWithCount: '{{label}}, 새 항목 {{count}}개',
   lastSynced: '마지막 동기화 {{time}}',
   noMatch: {
@@ -119,7 +136,8 @@ export const ko: Translation<typeof en> = {
     nextPage: '더 불러오지 못했습니다.',
     unexpected: '문제가 발생했습니다. 다시 시도해 주세요.',
     crashTitle: '문제가 발생했습니다',
-    crashMessage: '화면을 표시할 수 없습니다. 저장하거나 보낸 내용은 그대로 남아 있습니다.',
+    crashMessage:
+      '화면을 표시할 수 없습니다. 저장하거나 보낸 내용은 그대로 남아 있습니다.',
     crashAction: '홈으로 돌아가기',
   },
   fields: {
@@ -143,7 +161,11 @@ export const ko: Translation<typeof en> = {
     message: '입력한 내용이 저장되지 않습니다.',
     keepEditing: '계속 작성',
   },
-  photos: { label: '사진 {{total}}장 중 {{position}}번째', previous: '이전 사진', next: '다음 사진' },
+  photos: {
+    label: '사진 {{total}}장 중 {{position}}번째',
+    previous: '이전 사진',
+    next: '다음 사진',
+  },
   time: {
     justNow: '방금 전',
     minutesAgo: '{{count}}분 전',

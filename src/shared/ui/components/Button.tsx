@@ -3,7 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { useTranslation } from '../../i18n';
-import { CONTENT_COLOR_TOKENS, useTheme, type ContentColor } from '../theme/theme';
+import {
+  CONTENT_COLOR_TOKENS,
+  useTheme,
+  type ContentColor,
+} from '../theme/theme';
 import { CountBadge } from './Badge';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -17,7 +21,10 @@ const VARIANTS = {
   primary: { className: 'border-primary bg-primary', color: 'onPrimary' },
   secondary: { className: 'border-border bg-card', color: 'default' },
   ghost: { className: 'border-transparent bg-transparent', color: 'primary' },
-  destructive: { className: 'border-destructive bg-destructive', color: 'onDestructive' },
+  destructive: {
+    className: 'border-destructive bg-destructive',
+    color: 'onDestructive',
+  },
 } as const;
 
 interface ButtonProps extends Action {
@@ -30,7 +37,17 @@ interface ButtonProps extends Action {
   className?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'md', icon, isLoading = false, isDisabled = false, accessibilityLabel = label, className }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'md',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  className,
+}: ButtonProps) {
   const { colors } = useTheme();
   const { className: variantClassName, color } = VARIANTS[variant];
   return (
@@ -46,10 +63,18 @@ export function Button({ label, onPress, variant = 'primary', size = 'md', icon,
         isDisabled ? 'opacity-40' : 'opacity-100',
         variantClassName,
         className,
-      )}>
-      {isLoading && <ActivityIndicator color={colors[CONTENT_COLOR_TOKENS[color]]} />}
+      )}
+    >
+      {isLoading && (
+        <ActivityIndicator color={colors[CONTENT_COLOR_TOKENS[color]]} />
+      )}
       {!isLoading && icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant={size === 'md' ? 'heading' : 'label'} weight="semibold" color={color} className="shrink text-center">
+      <Text
+        variant={size === 'md' ? 'heading' : 'label'}
+        weight="semibold"
+        color={color}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>
@@ -63,15 +88,30 @@ interface IconButtonProps extends Action {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, badgeCount = 0, color, isDisabled = false }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  badgeCount = 0,
+  color,
+  isDisabled = false,
+}: IconButtonProps) {
   const { t } = useTranslation();
   return (
     <Pressable
       role="button"
-      aria-label={badgeCount > 0 ? t('labelWithCount', { label, count: badgeCount }) : label}
+      aria-label={
+        badgeCount > 0
+          ? t('labelWithCount', { label, count: badgeCount })
+          : label
+      }
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('h-11 w-11 items-center justify-center rounded-full active:opacity-50', isDisabled ? 'opacity-40' : 'opacity-100')}>
+      className={clsx(
+        'h-11 w-11 items-center justify-center rounded-full active:opacity-50',
+        isDisabled ? 'opacity-40' : 'opacity-100',
+      )}
+    >
       <Icon icon={icon} size={22} color={color} />
       <View aria-hidden className="absolute right-0 top-0">
         <CountBadge count={badgeCount} />
@@ -80,13 +120,18 @@ export function IconButton({ icon, label, onPress, badgeCount = 0, color, isDisa
   );
 }
 
-export function FloatingActionButton({ label, icon = Plus, onPress }: Action & { icon?: IconComponent }) {
+export function FloatingActionButton({
+  label,
+  icon = Plus,
+  onPress,
+}: Action & { icon?: IconComponent }) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="min-h-14 flex-row items-center gap-2 rounded-full bg-primary pl-4 pr-5 shadow-lg active:opacity-80">
+      className="min-h-14 flex-row items-center gap-2 rounded-full bg-primary pl-4 pr-5 shadow-lg active:opacity-80"
+    >
       <Icon icon={icon} size={22} color="onPrimary" />
       <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1.3}>
         {label}

@@ -24,11 +24,27 @@ interface CalloutProps {
   action?: Action;
 }
 
-export function Callout({ message, title, tone = 'info', icon, action }: CalloutProps) {
+export function Callout({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+}: CalloutProps) {
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} className={clsx('flex-row gap-3 rounded-xl px-4 py-3', TONE_BACKGROUND_CLASSES[tone])}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={clsx(
+        'flex-row gap-3 rounded-xl px-4 py-3',
+        TONE_BACKGROUND_CLASSES[tone],
+      )}
+    >
       <View className="pt-px">
-        <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? Info} size={18} color={tone} />
+        <Icon
+          icon={icon ?? DEFAULT_ICONS[tone] ?? Info}
+          size={18}
+          color={tone}
+        />
       </View>
       <View className="flex-1 gap-0.5">
         {title ? (
@@ -40,8 +56,17 @@ export function Callout({ message, title, tone = 'info', icon, action }: Callout
           {message}
         </Text>
         {action && (
-          <Pressable role="button" onPress={() => action.onPress()} className="-mb-3 -mt-1 min-h-11 min-w-11 justify-center self-start active:opacity-50">
-            <Text variant="label" weight="bold" color={tone} className="underline">
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            className="-mb-3 -mt-1 min-h-11 min-w-11 justify-center self-start active:opacity-50"
+          >
+            <Text
+              variant="label"
+              weight="bold"
+              color={tone}
+              className="underline"
+            >
               {action.label}
             </Text>
           </Pressable>

@@ -14,10 +14,18 @@ interface CardProps {
   className?: string;
 }
 
-export function Card({ children, onPress, accessibilityLabel, tone, className }: CardProps) {
+export function Card({
+  children,
+  onPress,
+  accessibilityLabel,
+  tone,
+  className,
+}: CardProps) {
   const cardClassName = clsx(
     'rounded-2xl border p-4',
-    tone ? ['border-transparent', SURFACE_CLASSES[tone]] : 'border-border bg-card',
+    tone
+      ? ['border-transparent', SURFACE_CLASSES[tone]]
+      : 'border-border bg-card',
     className,
   );
   if (!onPress) {
@@ -28,7 +36,12 @@ export function Card({ children, onPress, accessibilityLabel, tone, className }:
     );
   }
   return (
-    <Pressable role="button" aria-label={accessibilityLabel} onPress={() => onPress()} className={clsx(cardClassName, 'active:opacity-70')}>
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={clsx(cardClassName, 'active:opacity-70')}
+    >
       {children}
     </Pressable>
   );

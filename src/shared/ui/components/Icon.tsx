@@ -2,7 +2,13 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { CONTENT_COLOR_TOKENS, TONE_BACKGROUND_CLASSES, useTheme, type ContentColor, type Tone } from '../theme/theme';
+import {
+  CONTENT_COLOR_TOKENS,
+  TONE_BACKGROUND_CLASSES,
+  useTheme,
+  type ContentColor,
+  type Tone,
+} from '../theme/theme';
 
 export type IconComponent = LucideIcon;
 
@@ -37,7 +43,13 @@ interface IconTileProps {
 export function IconTile({ icon, tone = 'info', size = 'md' }: IconTileProps) {
   const { className, iconSize } = TILE_SIZES[size];
   return (
-    <View className={clsx('items-center justify-center', className, TONE_BACKGROUND_CLASSES[tone])}>
+    <View
+      className={clsx(
+        'items-center justify-center',
+        className,
+        TONE_BACKGROUND_CLASSES[tone],
+      )}
+    >
       <Icon icon={icon} size={iconSize} color={tone} />
     </View>
   );

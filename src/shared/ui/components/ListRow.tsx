@@ -23,7 +23,19 @@ export interface ListRowProps {
   hasChevron?: boolean;
 }
 
-export function ListRow({ title, subtitle, value, icon, tone, leading, trailing, badgeCount = 0, onPress, isDestructive = false, hasChevron = onPress !== undefined && !isDestructive }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  badgeCount = 0,
+  onPress,
+  isDestructive = false,
+  hasChevron = onPress !== undefined && !isDestructive,
+}: ListRowProps) {
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3">
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
@@ -39,7 +51,11 @@ export function ListRow({ title, subtitle, value, icon, tone, leading, trailing,
         ) : null}
       </View>
       {value ? (
-        <Text variant="secondary" numberOfLines={2} className="max-w-[50%] text-right">
+        <Text
+          variant="secondary"
+          numberOfLines={2}
+          className="max-w-[50%] text-right"
+        >
           {value}
         </Text>
       ) : null}
@@ -52,7 +68,11 @@ export function ListRow({ title, subtitle, value, icon, tone, leading, trailing,
     return content;
   }
   return (
-    <Pressable role="button" onPress={() => onPress()} className="active:bg-muted">
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="active:bg-muted"
+    >
       {content}
     </Pressable>
   );

@@ -9,7 +9,12 @@ export function Logo({ size = 64 }: { size?: number }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`0 0 ${logo.size} ${logo.size}`}>
-        <Rect width={logo.size} height={logo.size} rx={26} fill={palette.light.primary} />
+        <Rect
+          width={logo.size}
+          height={logo.size}
+          rx={26}
+          fill={palette.light.primary}
+        />
         <Path d={logo.path} fill={palette.light.primaryForeground} />
       </Svg>
     </View>

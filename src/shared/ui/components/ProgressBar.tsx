@@ -23,14 +23,38 @@ interface ProgressBarProps {
   size?: 'sm' | 'md';
 }
 
-export function ProgressBar({ percent, label, tone = 'primary', thresholdPercent, size = 'md' }: ProgressBarProps) {
+export function ProgressBar({
+  percent,
+  label,
+  tone = 'primary',
+  thresholdPercent,
+  size = 'md',
+}: ProgressBarProps) {
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.round(percent)}>
-      <View className={clsx('overflow-hidden rounded-full bg-border', size === 'md' ? 'h-2.5' : 'h-1.5')}>
-        <View className={clsx('h-full rounded-full', FILL_CLASSES[tone])} style={{ width: `${clampPercent(percent)}%` }} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+    >
+      <View
+        className={clsx(
+          'overflow-hidden rounded-full bg-border',
+          size === 'md' ? 'h-2.5' : 'h-1.5',
+        )}
+      >
+        <View
+          className={clsx('h-full rounded-full', FILL_CLASSES[tone])}
+          style={{ width: `${clampPercent(percent)}%` }}
+        />
       </View>
       {typeof thresholdPercent === 'number' && (
-        <View className="absolute -bottom-1 -top-1 -ml-px w-0.5 rounded-full bg-foreground" style={{ left: `${clampPercent(thresholdPercent)}%` }} />
+        <View
+          className="absolute -bottom-1 -top-1 -ml-px w-0.5 rounded-full bg-foreground"
+          style={{ left: `${clampPercent(thresholdPercent)}%` }}
+        />
       )}
     </View>
   );

@@ -20,7 +20,8 @@ export function SectionLabel({ title, action }: SectionLabelProps) {
           role="button"
           aria-label={`${title}: ${action.label}`}
           onPress={() => action.onPress()}
-          className="-my-3 min-h-11 min-w-11 items-end justify-center active:opacity-50">
+          className="-my-3 min-h-11 min-w-11 items-end justify-center active:opacity-50"
+        >
           <Text variant="label" color="primary" weight="semibold">
             {action.label}
           </Text>
@@ -30,7 +31,11 @@ export function SectionLabel({ title, action }: SectionLabelProps) {
   );
 }
 
-export function Section({ title, action, children }: SectionLabelProps & { children: ReactNode }) {
+export function Section({
+  title,
+  action,
+  children,
+}: SectionLabelProps & { children: ReactNode }) {
   return (
     <View className="gap-3">
       <SectionLabel title={title} action={action} />

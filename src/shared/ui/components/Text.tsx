@@ -1,5 +1,8 @@
 import { clsx } from 'clsx';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { ContentColor } from '../theme/theme';
 
@@ -29,16 +32,31 @@ const COLOR_CLASSES: Record<ContentColor, string> = {
 };
 
 const VARIANTS = {
-  figure: { className: 'text-3xl tracking-tight', weight: 'bold', color: 'default' },
-  tabTitle: { className: 'text-2xl tracking-tight', weight: 'bold', color: 'default' },
+  figure: {
+    className: 'text-3xl tracking-tight',
+    weight: 'bold',
+    color: 'default',
+  },
+  tabTitle: {
+    className: 'text-2xl tracking-tight',
+    weight: 'bold',
+    color: 'default',
+  },
   title: { className: 'text-xl', weight: 'bold', color: 'default' },
   heading: { className: 'text-base', weight: 'semibold', color: 'default' },
   body: { className: 'text-base', weight: 'regular', color: 'default' },
   label: { className: 'text-sm', weight: 'medium', color: 'default' },
   secondary: { className: 'text-sm', weight: 'regular', color: 'muted' },
   caption: { className: 'text-xs', weight: 'regular', color: 'muted' },
-  overline: { className: 'text-xs uppercase tracking-wider', weight: 'semibold', color: 'muted' },
-} satisfies Record<string, { className: string; weight: Weight; color: ContentColor }>;
+  overline: {
+    className: 'text-xs uppercase tracking-wider',
+    weight: 'semibold',
+    color: 'muted',
+  },
+} satisfies Record<
+  string,
+  { className: string; weight: Weight; color: ContentColor }
+>;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -46,7 +64,13 @@ export interface TextProps extends NativeTextProps {
   weight?: Weight;
 }
 
-export function Text({ variant = 'body', color, weight, className, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  className,
+  ...props
+}: TextProps) {
   const defaults = VARIANTS[variant];
   return (
     <NativeText

@@ -12,15 +12,29 @@ interface CheckboxProps {
   isLabelHidden?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, isLabelHidden = false }: CheckboxProps) {
+export function Checkbox({
+  label,
+  isChecked,
+  onChange,
+  isLabelHidden = false,
+}: CheckboxProps) {
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      className={clsx('min-h-11 min-w-11 flex-row items-center gap-3 active:opacity-70', isLabelHidden && 'justify-center')}>
-      <View className={clsx('h-6 w-6 items-center justify-center rounded-md border-2', isChecked ? 'border-primary bg-primary' : 'border-input bg-card')}>
+      className={clsx(
+        'min-h-11 min-w-11 flex-row items-center gap-3 active:opacity-70',
+        isLabelHidden && 'justify-center',
+      )}
+    >
+      <View
+        className={clsx(
+          'h-6 w-6 items-center justify-center rounded-md border-2',
+          isChecked ? 'border-primary bg-primary' : 'border-input bg-card',
+        )}
+      >
         {isChecked && <Icon icon={Check} size={16} color="onPrimary" />}
       </View>
       {!isLabelHidden && <Text className="shrink">{label}</Text>}

@@ -20,19 +20,31 @@ interface ComposerProps {
 }
 
 /** Owns its text, so that a keystroke does not re-render the list above it. */
-export function Composer({ placeholder, onSend, characterLimit, sendLabel, isDisabled = false, initialText = '' }: ComposerProps) {
+export function Composer({
+  placeholder,
+  onSend,
+  characterLimit,
+  sendLabel,
+  isDisabled = false,
+  initialText = '',
+}: ComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
-  const canSend = !isDisabled && trimmedText !== '' && countCharacters(trimmedText) <= characterLimit;
+  const canSend =
+    !isDisabled &&
+    trimmedText !== '' &&
+    countCharacters(trimmedText) <= characterLimit;
 
   async function sendText() {
     setText('');
     try {
       await onSend(trimmedText);
     } catch {
-      setText(newerText => (newerText === '' ? trimmedText : `${trimmedText}\n${newerText}`));
+      setText(newerText =>
+        newerText === '' ? trimmedText : `${trimmedText}\n${newerText}`,
+      );
     }
   }
 
@@ -57,8 +69,16 @@ export function Composer({ placeholder, onSend, characterLimit, sendLabel, isDis
           aria-label={sendLabel ?? t('send')}
           disabled={!canSend}
           onPress={sendText}
-          className={clsx('h-11 w-11 items-center justify-center rounded-full active:opacity-70', canSend ? 'bg-primary' : 'bg-muted')}>
-          <Icon icon={ArrowUp} size={22} color={canSend ? 'onPrimary' : 'muted'} />
+          className={clsx(
+            'h-11 w-11 items-center justify-center rounded-full active:opacity-70',
+            canSend ? 'bg-primary' : 'bg-muted',
+          )}
+        >
+          <Icon
+            icon={ArrowUp}
+            size={22}
+            color={canSend ? 'onPrimary' : 'muted'}
+          />
         </Pressable>
       </View>
     </View>

@@ -6,10 +6,16 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { convertFromWallClock, convertToWallClock, useFormat, useTimeZone } from '../../format';
-import { useTranslation } from '../../i18n';
+import {
+  convertFromWallClock,
+  convertToWallClock,
+  useFormat,
+  useTimeZone,
+} from '../../format';
+import { useLanguage, useTranslation } from '../../i18n';
 import { useServices } from '../../services';
 import { IconButton } from '../components/Button';
+import { useTheme } from '../theme/theme';
 import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
 
 export interface DateTimeFieldProps extends FieldProps {
@@ -21,18 +27,31 @@ export interface DateTimeFieldProps extends FieldProps {
   isClearable?: boolean;
 }
 
-export function DateTimeField({ value, onChange, mode = 'datetime', minimumDate, isClearable = false, ...fieldProps }: DateTimeFieldProps) {
+export function DateTimeField({
+  value,
+  onChange,
+  mode = 'datetime',
+  minimumDate,
+  isClearable = false,
+  ...fieldProps
+}: DateTimeFieldProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
+  const { scheme } = useTheme();
+  const language = useLanguage();
   const format = useFormat();
   const timeZone = useTimeZone();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
   const { label } = fieldProps;
   const hasError = Boolean(fieldProps.error);
 
-  function openPicker(nextMode: 'date' | 'time') {
+  function togglePicker(nextMode: 'date' | 'time') {
     Keyboard.dismiss();
-    setPickerMode(nextMode);
+    setPickerMode(nextMode === pickerMode ? null : nextMode);
+    // An inline picker reports no change when the user keeps the date that it opens on.
+    if (!value) {
+      onChange(startOfHour(addHours(minimumDate ?? new Date(), 1)));
+    }
   }
 
   return (
@@ -45,24 +64,39 @@ export function DateTimeField({ value, onChange, mode = 'datetime', minimumDate,
           isPlaceholder={!value}
           hasError={hasError}
           icon={CalendarDays}
-          onPress={() => openPicker('date')}
+          onPress={() => togglePicker('date')}
         />
         {value && mode === 'datetime' && (
-          <FieldButton className="shrink grow" label={t('fields.time', { label })} text={format.time(value)} hasError={hasError} icon={Clock} onPress={() => openPicker('time')} />
+          <FieldButton
+            className="shrink grow"
+            label={t('fields.time', { label })}
+            text={format.time(value)}
+            hasError={hasError}
+            icon={Clock}
+            onPress={() => togglePicker('time')}
+          />
         )}
-        {value && isClearable && <IconButton icon={X} color="muted" label={t('fields.clear', { label })} onPress={() => onChange(null)} />}
+        {value && isClearable && (
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('fields.clear', { label })}
+            onPress={() => onChange(null)}
+          />
+        )}
       </View>
-      {pickerMode && (
+      {pickerMode && value && (
         <DateTimePicker
           mode={pickerMode}
           accessibilityLabel={label}
-          value={convertToWallClock(value ?? startOfHour(addHours(minimumDate ?? new Date(), 1)), timeZone)}
+          value={convertToWallClock(value, timeZone)}
           minimumDate={minimumDate && convertToWallClock(minimumDate, timeZone)}
-          onCancel={() => setPickerMode(null)}
-          onConfirm={wallClock => {
-            setPickerMode(null);
-            onChange(convertFromWallClock(wallClock, timeZone));
-          }}
+          languageTag={language}
+          colorScheme={scheme}
+          onChange={wallClock =>
+            onChange(convertFromWallClock(wallClock, timeZone))
+          }
+          onClose={() => setPickerMode(null)}
         />
       )}
     </FieldFrame>

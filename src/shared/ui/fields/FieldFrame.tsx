@@ -12,7 +12,13 @@ export interface FieldProps {
 }
 
 /** Places the label above a control, and its error or hint below it. */
-export function FieldFrame({ label, error, hint, counter, children }: FieldProps & { counter?: ReactNode; children: ReactNode }) {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  counter,
+  children,
+}: FieldProps & { counter?: ReactNode; children: ReactNode }) {
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end justify-between gap-3">
@@ -23,7 +29,12 @@ export function FieldFrame({ label, error, hint, counter, children }: FieldProps
       </View>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="destructive">
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          color="destructive"
+        >
           {error}
         </Text>
       ) : null}
@@ -43,14 +54,27 @@ interface FieldButtonProps {
 }
 
 /** Looks like a text input and opens a picker. */
-export function FieldButton({ label, text, icon, onPress, isPlaceholder = false, hasError = false, className }: FieldButtonProps) {
+export function FieldButton({
+  label,
+  text,
+  icon,
+  onPress,
+  isPlaceholder = false,
+  hasError = false,
+  className,
+}: FieldButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-valuetext={text}
       onPress={onPress}
-      className={clsx('min-h-12 flex-row items-center justify-between gap-2 rounded-xl border bg-card px-3.5 py-2 active:opacity-70', hasError ? 'border-destructive' : 'border-input', className)}>
+      className={clsx(
+        'min-h-12 flex-row items-center justify-between gap-2 rounded-xl border bg-card px-3.5 py-2 active:opacity-70',
+        hasError ? 'border-destructive' : 'border-input',
+        className,
+      )}
+    >
       <Text color={isPlaceholder ? 'muted' : 'default'} className="shrink">
         {text}
       </Text>

@@ -18,7 +18,11 @@ interface SearchFieldProps {
   value?: string;
 }
 
-export function SearchField({ placeholder, onSearch, value }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  onSearch,
+  value,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState(value ?? '');
@@ -54,7 +58,14 @@ export function SearchField({ placeholder, onSearch, value }: SearchFieldProps) 
         maxFontSizeMultiplier={2}
         className="min-h-11 min-w-0 flex-1 px-2.5 py-2 text-[16px] text-foreground"
       />
-      {text !== '' && <IconButton icon={X} color="muted" label={t('fields.clearSearch')} onPress={() => updateText('', 0)} />}
+      {text !== '' && (
+        <IconButton
+          icon={X}
+          color="muted"
+          label={t('fields.clearSearch')}
+          onPress={() => updateText('', 0)}
+        />
+      )}
     </View>
   );
 }

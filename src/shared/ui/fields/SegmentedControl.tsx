@@ -9,7 +9,11 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value>({ options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" className="flex-row rounded-xl bg-muted p-0.5">
       {options.map(option => {
@@ -20,8 +24,19 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={clsx('min-h-11 flex-1 items-center justify-center rounded-[10px] border px-2 active:opacity-70', isSelected ? 'border-border bg-card' : 'border-transparent bg-transparent')}>
-            <Text variant="label" weight="semibold" color={isSelected ? 'default' : 'muted'} className="text-center">
+            className={clsx(
+              'min-h-11 flex-1 items-center justify-center rounded-[10px] border px-2 active:opacity-70',
+              isSelected
+                ? 'border-border bg-card'
+                : 'border-transparent bg-transparent',
+            )}
+          >
+            <Text
+              variant="label"
+              weight="semibold"
+              color={isSelected ? 'default' : 'muted'}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -11,7 +11,13 @@ export interface SelectFieldProps<Value> extends FieldProps {
   placeholder?: string;
 }
 
-export function SelectField<Value>({ options, value, onChange, placeholder, ...fieldProps }: SelectFieldProps<Value>) {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  ...fieldProps
+}: SelectFieldProps<Value>) {
   const { t } = useTranslation();
   const showActionSheet = useActionSheet();
   const selectedOption = options.find(option => option.value === value);
@@ -20,7 +26,11 @@ export function SelectField<Value>({ options, value, onChange, placeholder, ...f
     // Each choice resolves to its whole option, so that a null value differs from a dismissal.
     const chosenOption = await showActionSheet({
       title: fieldProps.label,
-      options: options.map(option => ({ ...option, value: option, isSelected: option === selectedOption })),
+      options: options.map(option => ({
+        ...option,
+        value: option,
+        isSelected: option === selectedOption,
+      })),
     });
     if (chosenOption) {
       onChange(chosenOption.value);

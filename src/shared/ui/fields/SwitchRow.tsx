@@ -3,13 +3,21 @@ import { Switch } from 'react-native';
 import { ListRow, type ListRowProps } from '../components/ListRow';
 import { useTheme } from '../theme/theme';
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+export interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...rowProps
+}: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow

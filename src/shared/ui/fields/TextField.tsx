@@ -14,13 +14,22 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 const COUNTER_VISIBILITY_RATIO = 0.8;
 
 /** Appears once `text` approaches `limit`. */
-export function CharacterCounter({ text, limit }: { text: string; limit: number }) {
+export function CharacterCounter({
+  text,
+  limit,
+}: {
+  text: string;
+  limit: number;
+}) {
   const characterCount = countCharacters(text);
   if (characterCount < limit * COUNTER_VISIBILITY_RATIO) {
     return null;
   }
   return (
-    <Text variant="caption" color={characterCount > limit ? 'destructive' : 'muted'}>
+    <Text
+      variant="caption"
+      color={characterCount > limit ? 'destructive' : 'muted'}
+    >
       {`${characterCount} / ${limit}`}
     </Text>
   );
@@ -34,7 +43,17 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   characterLimit?: number;
 }
 
-export function TextField({ label, error, hint, isPassword = false, suffix, characterLimit, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  isPassword = false,
+  suffix,
+  characterLimit,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,15 +61,37 @@ export function TextField({ label, error, hint, isPassword = false, suffix, char
   const validBorderClassName = isFocused ? 'border-primary' : 'border-input';
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} counter={characterLimit !== undefined && <CharacterCounter text={inputProps.value ?? ''} limit={characterLimit} />}>
-      <View className={clsx('flex-row items-center rounded-xl border', inputProps.editable === false ? 'bg-muted' : 'bg-card', error ? 'border-destructive' : validBorderClassName)}>
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={hint}
+      counter={
+        characterLimit !== undefined && (
+          <CharacterCounter
+            text={inputProps.value ?? ''}
+            limit={characterLimit}
+          />
+        )
+      }
+    >
+      <View
+        className={clsx(
+          'flex-row items-center rounded-xl border',
+          inputProps.editable === false ? 'bg-muted' : 'bg-card',
+          error ? 'border-destructive' : validBorderClassName,
+        )}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.mutedForeground}
           maxFontSizeMultiplier={2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          {...(isPassword && { secureTextEntry: !isPasswordVisible, autoCapitalize: 'none', autoCorrect: false })}
+          {...(isPassword && {
+            secureTextEntry: !isPasswordVisible,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -60,7 +101,10 @@ export function TextField({ label, error, hint, isPassword = false, suffix, char
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={clsx('min-w-0 flex-1 px-3.5 py-3 text-[16px] text-foreground', inputProps.multiline ? 'min-h-36' : 'min-h-12')}
+          className={clsx(
+            'min-w-0 flex-1 px-3.5 py-3 text-[16px] text-foreground',
+            inputProps.multiline ? 'min-h-36' : 'min-h-12',
+          )}
         />
         {suffix ? (
           <Text color="muted" className="pr-3.5">
@@ -71,7 +115,9 @@ export function TextField({ label, error, hint, isPassword = false, suffix, char
           <IconButton
             icon={isPasswordVisible ? EyeOff : Eye}
             color="muted"
-            label={t(isPasswordVisible ? 'fields.hidePassword' : 'fields.showPassword')}
+            label={t(
+              isPasswordVisible ? 'fields.hidePassword' : 'fields.showPassword',
+            )}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         )}

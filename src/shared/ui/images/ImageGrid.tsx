@@ -31,15 +31,36 @@ export function ImageGrid({ count, renderImage, onPress }: ImageGridProps) {
   return (
     <View className="gap-0.5 overflow-hidden rounded-xl">
       {groupIntoRows(count).map(row => (
-        <View key={row[0]} className={clsx('w-full flex-row gap-0.5', ROW_ASPECT_CLASSES[row.length - 1])}>
+        <View
+          key={row[0]}
+          className={clsx(
+            'w-full flex-row gap-0.5',
+            ROW_ASPECT_CLASSES[row.length - 1],
+          )}
+        >
           {row.map(index => {
-            const label = t('photos.label', { position: index + 1, total: count });
+            const label = t('photos.label', {
+              position: index + 1,
+              total: count,
+            });
             return onPress ? (
-              <Pressable key={index} role="button" aria-label={label} onPress={() => onPress(index)} className="flex-1 bg-muted active:opacity-80">
+              <Pressable
+                key={index}
+                role="button"
+                aria-label={label}
+                onPress={() => onPress(index)}
+                className="flex-1 bg-muted active:opacity-80"
+              >
                 {renderImage(index)}
               </Pressable>
             ) : (
-              <View key={index} accessible role="img" aria-label={label} className="flex-1 bg-muted">
+              <View
+                key={index}
+                accessible
+                role="img"
+                aria-label={label}
+                className="flex-1 bg-muted"
+              >
                 {renderImage(index)}
               </View>
             );

@@ -24,7 +24,13 @@ export function ImageViewer({ initialIndex, ...props }: ImageViewerProps) {
     return null;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={props.onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={props.onClose}
+    >
       <StatusBar barStyle="light-content" />
       {/* A modal is a separate native root on Android, so it needs its own gesture root. */}
       <GestureHandlerRootView>
@@ -34,7 +40,12 @@ export function ImageViewer({ initialIndex, ...props }: ImageViewerProps) {
   );
 }
 
-function ImagePager({ count, initialIndex, renderImage, onClose }: ImageViewerProps & { initialIndex: number }) {
+function ImagePager({
+  count,
+  initialIndex,
+  renderImage,
+  onClose,
+}: ImageViewerProps & { initialIndex: number }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -49,16 +60,44 @@ function ImagePager({ count, initialIndex, renderImage, onClose }: ImageViewerPr
         initialIndex={initialIndex}
         onIndexChange={setCurrentIndex}
         tapOnEdgeToItem={false}
-        renderItem={index => <View style={{ width, height }}>{renderImage(index)}</View>}
+        renderItem={index => (
+          <View style={{ width, height }}>{renderImage(index)}</View>
+        )}
       />
-      <View className="absolute right-3 top-2 rounded-full bg-scrim/60" style={{ marginTop: insets.top }}>
-        <IconButton icon={X} color="onScrim" label={t('close')} onPress={onClose} />
+      <View
+        className="absolute right-3 top-2 rounded-full bg-scrim/60"
+        style={{ marginTop: insets.top }}
+      >
+        <IconButton
+          icon={X}
+          color="onScrim"
+          label={t('close')}
+          onPress={onClose}
+        />
       </View>
       {count > 1 && (
-        <View className="absolute bottom-4 flex-row items-center gap-2 self-center rounded-full bg-scrim/60" style={{ marginBottom: insets.bottom }}>
-          <IconButton icon={ChevronLeft} color="onScrim" label={t('photos.previous')} isDisabled={currentIndex === 0} onPress={() => galleryRef.current?.setIndex(currentIndex - 1)} />
-          <Text variant="label" color="onScrim">{`${currentIndex + 1} / ${count}`}</Text>
-          <IconButton icon={ChevronRight} color="onScrim" label={t('photos.next')} isDisabled={currentIndex === count - 1} onPress={() => galleryRef.current?.setIndex(currentIndex + 1)} />
+        <View
+          className="absolute bottom-4 flex-row items-center gap-2 self-center rounded-full bg-scrim/60"
+          style={{ marginBottom: insets.bottom }}
+        >
+          <IconButton
+            icon={ChevronLeft}
+            color="onScrim"
+            label={t('photos.previous')}
+            isDisabled={currentIndex === 0}
+            onPress={() => galleryRef.current?.setIndex(currentIndex - 1)}
+          />
+          <Text
+            variant="label"
+            color="onScrim"
+          >{`${currentIndex + 1} / ${count}`}</Text>
+          <IconButton
+            icon={ChevronRight}
+            color="onScrim"
+            label={t('photos.next')}
+            isDisabled={currentIndex === count - 1}
+            onPress={() => galleryRef.current?.setIndex(currentIndex + 1)}
+          />
         </View>
       )}
     </View>

@@ -7,15 +7,37 @@ import { useTranslation } from '../../i18n';
 import { Callout } from '../components/Callout';
 import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 import { QueryFallback, type QueryState } from '../states/QueryView';
-import { CardListSkeleton, GridSkeleton, RowListSkeleton } from '../states/Skeleton';
+import {
+  CardListSkeleton,
+  GridSkeleton,
+  RowListSkeleton,
+} from '../states/Skeleton';
 import { useTheme } from '../theme/theme';
 import { useContentEndPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
 const LAYOUTS = {
-  cards: { columnCount: 1, gutter: 0, itemClassName: 'px-4 pb-3', headerClassName: 'px-4 pb-3', skeleton: <CardListSkeleton /> },
-  rows: { columnCount: 1, gutter: 0, itemClassName: 'border-b border-border', headerClassName: 'px-4 pb-3', skeleton: <RowListSkeleton /> },
-  grid: { columnCount: 2, gutter: 10, itemClassName: 'flex-1 px-1.5 pb-3', headerClassName: 'px-1.5 pb-3', skeleton: <GridSkeleton /> },
+  cards: {
+    columnCount: 1,
+    gutter: 0,
+    itemClassName: 'px-4 pb-3',
+    headerClassName: 'px-4 pb-3',
+    skeleton: <CardListSkeleton />,
+  },
+  rows: {
+    columnCount: 1,
+    gutter: 0,
+    itemClassName: 'border-b border-border',
+    headerClassName: 'px-4 pb-3',
+    skeleton: <RowListSkeleton />,
+  },
+  grid: {
+    columnCount: 2,
+    gutter: 10,
+    itemClassName: 'flex-1 px-1.5 pb-3',
+    headerClassName: 'px-1.5 pb-3',
+    skeleton: <GridSkeleton />,
+  },
 };
 
 const LIST_TOP_PADDING = 4;
@@ -44,13 +66,33 @@ interface PagedListProps<Item> {
   layout?: keyof typeof LAYOUTS;
 }
 
-export function PagedList<Item>({ query, items, renderItem, keyExtractor, getItemType, empty, header, isFiltered = false, onClearFilters, skeleton, layout = 'cards' }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  query,
+  items,
+  renderItem,
+  keyExtractor,
+  getItemType,
+  empty,
+  header,
+  isFiltered = false,
+  onClearFilters,
+  skeleton,
+  layout = 'cards',
+}: PagedListProps<Item>) {
   const paddingBottom = useContentEndPadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const { columnCount, gutter, itemClassName, headerClassName, skeleton: defaultSkeleton } = LAYOUTS[layout];
+  const {
+    columnCount,
+    gutter,
+    itemClassName,
+    headerClassName,
+    skeleton: defaultSkeleton,
+  } = LAYOUTS[layout];
 
   if (query.data === undefined && items.length === 0) {
-    return <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />;
+    return (
+      <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />
+    );
   }
 
   function loadNextPage() {
@@ -65,17 +107,33 @@ export function PagedList<Item>({ query, items, renderItem, keyExtractor, getIte
       numColumns={columnCount}
       keyExtractor={keyExtractor}
       getItemType={getItemType}
-      renderItem={({ item, index }) => <View className={itemClassName}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header ? <View className={headerClassName}>{header}</View> : null}
-      ListEmptyComponent={isFiltered ? <NoMatchState onClearFilters={onClearFilters} /> : <EmptyState {...empty} />}
-      ListFooterComponent={<NextPageStatus query={query} onRetry={loadNextPage} />}
+      renderItem={({ item, index }) => (
+        <View className={itemClassName}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        header ? <View className={headerClassName}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        isFiltered ? (
+          <NoMatchState onClearFilters={onClearFilters} />
+        ) : (
+          <EmptyState {...empty} />
+        )
+      }
+      ListFooterComponent={
+        <NextPageStatus query={query} onRetry={loadNextPage} />
+      }
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: LIST_TOP_PADDING, paddingHorizontal: gutter, paddingBottom }}
+      contentContainerStyle={{
+        paddingTop: LIST_TOP_PADDING,
+        paddingHorizontal: gutter,
+        paddingBottom,
+      }}
     />
   );
 }
@@ -88,21 +146,42 @@ function NoMatchState({ onClearFilters }: { onClearFilters?: () => void }) {
       tone="neutral"
       title={t('noMatch.title')}
       message={t('noMatch.message')}
-      action={onClearFilters && { label: t('noMatch.action'), onPress: onClearFilters }}
+      action={
+        onClearFilters && {
+          label: t('noMatch.action'),
+          onPress: onClearFilters,
+        }
+      }
     />
   );
 }
 
-function NextPageStatus({ query, onRetry }: { query: ListQueryState; onRetry: () => void }) {
+function NextPageStatus({
+  query,
+  onRetry,
+}: {
+  query: ListQueryState;
+  onRetry: () => void;
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('loading')} color={colors.mutedForeground} className="py-4" />;
+    return (
+      <ActivityIndicator
+        aria-label={t('loading')}
+        color={colors.mutedForeground}
+        className="py-4"
+      />
+    );
   }
   if (query.isFetchNextPageError) {
     return (
       <View className="px-4 py-2">
-        <Callout tone="warning" message={t('errors.nextPage')} action={{ label: t('retry'), onPress: onRetry }} />
+        <Callout
+          tone="warning"
+          message={t('errors.nextPage')}
+          action={{ label: t('retry'), onPress: onRetry }}
+        />
       </View>
     );
   }

@@ -20,7 +20,13 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, variant = 'detail', titleSlot, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'detail',
+  titleSlot,
+  actions,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const tabActions = useContext(TabHeaderActionsContext);
@@ -31,17 +37,38 @@ export function ScreenHeader({ title, subtitle, variant = 'detail', titleSlot, a
     return null;
   }
   return (
-    <View className={clsx('flex-row items-center gap-1 py-1.5 pr-2', isTab ? 'min-h-16' : 'min-h-14', hasBackButton ? 'pl-1' : 'pl-4')}>
-      {hasBackButton && <IconButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />}
+    <View
+      className={clsx(
+        'flex-row items-center gap-1 py-1.5 pr-2',
+        isTab ? 'min-h-16' : 'min-h-14',
+        hasBackButton ? 'pl-1' : 'pl-4',
+      )}
+    >
+      {hasBackButton && (
+        <IconButton
+          icon={ArrowLeft}
+          label={t('back')}
+          onPress={navigation.goBack}
+        />
+      )}
       <View className="flex-1">
         {titleSlot}
         {!titleSlot && title ? (
-          <Text role="heading" variant={isTab ? 'tabTitle' : 'title'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant={isTab ? 'tabTitle' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         ) : null}
         {!titleSlot && subtitle ? (
-          <Text variant={isTab ? 'secondary' : 'caption'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={isTab ? 'secondary' : 'caption'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {subtitle}
           </Text>
         ) : null}

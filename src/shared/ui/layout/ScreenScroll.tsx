@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentEndPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
+
+// Leaves room for a pinned footer and the field's error between the input and the keyboard.
+const FOCUSED_INPUT_CLEARANCE = 120;
+const CONTENT_STYLE = { flexGrow: 1 };
 
 interface ScreenScrollProps {
   children: ReactNode;
@@ -13,10 +18,15 @@ export function ScreenScroll({ children, onRefresh }: ScreenScrollProps) {
   const paddingBottom = useContentEndPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerClassName="grow">
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_INPUT_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={CONTENT_STYLE}
+    >
       <View className="grow gap-6 px-4 pt-2" style={{ paddingBottom }}>
         {children}
       </View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }

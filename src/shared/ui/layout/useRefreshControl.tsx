@@ -4,7 +4,9 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from '../theme/theme';
 
 /** The spinner follows the user's pull only, never a background refetch. */
-export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

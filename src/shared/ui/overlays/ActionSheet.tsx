@@ -38,28 +38,55 @@ export function ActionSheet({ title, options, onResult }: ActionSheetProps) {
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={() => onResult(chosenIndexRef.current)}>
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      onClose={() => onResult(chosenIndexRef.current)}
+    >
       <View className="-mx-4">
         {options.map((option, index) => (
-          <OptionRow key={index} option={option} onPress={() => closeSheet(index)} />
+          <OptionRow
+            key={index}
+            option={option}
+            onPress={() => closeSheet(index)}
+          />
         ))}
       </View>
-      <Button variant="secondary" label={t('cancel')} onPress={() => closeSheet(null)} />
+      <Button
+        variant="secondary"
+        label={t('cancel')}
+        onPress={() => closeSheet(null)}
+      />
     </Sheet>
   );
 }
 
-function OptionRow({ option, onPress }: { option: ActionSheetOption<unknown>; onPress: () => void }) {
+function OptionRow({
+  option,
+  onPress,
+}: {
+  option: ActionSheetOption<unknown>;
+  onPress: () => void;
+}) {
   const regularColor = option.isSelected ? 'primary' : 'default';
   const color = option.isDestructive ? 'destructive' : regularColor;
   return (
-    <Pressable role="button" aria-label={option.label} accessibilityHint={option.description} aria-selected={option.isSelected} onPress={onPress} className="min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:bg-muted">
+    <Pressable
+      role="button"
+      aria-label={option.label}
+      accessibilityHint={option.description}
+      aria-selected={option.isSelected}
+      onPress={onPress}
+      className="min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:bg-muted"
+    >
       {option.icon && <Icon icon={option.icon} color={color} />}
       <View className="flex-1">
         <Text weight="medium" color={color}>
           {option.label}
         </Text>
-        {option.description ? <Text variant="secondary">{option.description}</Text> : null}
+        {option.description ? (
+          <Text variant="secondary">{option.description}</Text>
+        ) : null}
       </View>
       {option.isSelected && <Icon icon={Check} color="primary" />}
     </Pressable>

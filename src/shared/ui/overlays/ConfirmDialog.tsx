@@ -6,7 +6,12 @@ import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { useTheme } from '../theme/theme';
 
-const CONTENT_STYLE = { width: 320, maxWidth: '92%', borderRadius: 24, padding: 0 } as const;
+const CONTENT_STYLE = {
+  width: 320,
+  maxWidth: '92%',
+  borderRadius: 24,
+  padding: 0,
+} as const;
 const HEADER_STYLE = { margin: 0, padding: 0 };
 
 export interface ConfirmRequest {
@@ -17,13 +22,30 @@ export interface ConfirmRequest {
   isDestructive?: boolean;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive = false, onResult }: ConfirmRequest & { onResult: (isConfirmed: boolean) => void }) {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onResult,
+}: ConfirmRequest & { onResult: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const cancel = () => onResult(false);
   return (
-    <Dialog.Container visible onBackdropPress={cancel} onRequestClose={cancel} headerStyle={HEADER_STYLE} contentStyle={{ ...CONTENT_STYLE, backgroundColor: colors.card }}>
-      <View role="alertdialog" aria-modal className="gap-5 rounded-3xl bg-card p-5">
+    <Dialog.Container
+      visible
+      onBackdropPress={cancel}
+      onRequestClose={cancel}
+      headerStyle={HEADER_STYLE}
+      contentStyle={{ ...CONTENT_STYLE, backgroundColor: colors.card }}
+    >
+      <View
+        role="alertdialog"
+        aria-modal
+        className="gap-5 rounded-3xl bg-card p-5"
+      >
         <View className="gap-2">
           <Text role="heading" variant="title">
             {title}
@@ -31,8 +53,16 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
           {message ? <Text color="muted">{message}</Text> : null}
         </View>
         <View className="gap-2">
-          <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={() => onResult(true)} />
-          <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={cancel} />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onResult(true)}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('cancel')}
+            onPress={cancel}
+          />
         </View>
       </View>
     </Dialog.Container>

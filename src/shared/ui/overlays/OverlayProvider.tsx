@@ -1,4 +1,11 @@
-import { createContext, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../format';
@@ -9,8 +16,13 @@ import { Toast, type ToastContent } from './Toast';
 interface Overlays {
   confirm: (request: ConfirmRequest) => Promise<boolean>;
   /** Resolves to null when the user dismisses the sheet. */
-  showActionSheet: <const Value>(request: ActionSheetRequest<Value>) => Promise<Value | null>;
-  toast: { show: (message: string) => void; showError: (error: unknown) => void };
+  showActionSheet: <const Value>(
+    request: ActionSheetRequest<Value>,
+  ) => Promise<Value | null>;
+  toast: {
+    show: (message: string) => void;
+    showError: (error: unknown) => void;
+  };
 }
 
 const OverlayContext = createContext<Overlays | null>(null);
@@ -23,7 +35,12 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   const overlays = useMemo<Overlays>(() => {
     let modalCount = 0;
 
-    function presentModal<Result>(renderModal: (key: number, onResult: (result: Result) => void) => ReactNode) {
+    function presentModal<Result>(
+      renderModal: (
+        key: number,
+        onResult: (result: Result) => void,
+      ) => ReactNode,
+    ) {
       Keyboard.dismiss();
       modalCount += 1;
       return new Promise<Result>(resolve => {
@@ -37,14 +54,24 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
     }
 
     return {
-      confirm: request => presentModal<boolean>((key, onResult) => <ConfirmDialog key={key} {...request} onResult={onResult} />),
+      confirm: request =>
+        presentModal<boolean>((key, onResult) => (
+          <ConfirmDialog key={key} {...request} onResult={onResult} />
+        )),
       showActionSheet: async request => {
-        const chosenIndex = await presentModal<number | null>((key, onResult) => <ActionSheet key={key} {...request} onResult={onResult} />);
-        return chosenIndex === null ? null : (request.options[chosenIndex]?.value ?? null);
+        const chosenIndex = await presentModal<number | null>(
+          (key, onResult) => (
+            <ActionSheet key={key} {...request} onResult={onResult} />
+          ),
+        );
+        return chosenIndex === null
+          ? null
+          : (request.options[chosenIndex]?.value ?? null);
       },
       toast: {
         show: message => setToastContent({ message, isError: false }),
-        showError: error => setToastContent({ message: getErrorMessage(error), isError: true }),
+        showError: error =>
+          setToastContent({ message: getErrorMessage(error), isError: true }),
       },
     };
   }, []);
@@ -61,7 +88,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 function useOverlays(): Overlays {
   const overlays = useContext(OverlayContext);
   if (!overlays) {
-    throw new Error('OverlayContext is null: render the component inside OverlayProvider');
+    throw new Error(
+      'OverlayContext is null: render the component inside OverlayProvider',
+    );
   }
   return overlays;
 }

@@ -1,6 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import NativeActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import NativeActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
 
 import { Text } from '../components/Text';
 import { useTheme } from '../theme/theme';
@@ -38,13 +41,26 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.5}
       indicatorStyle={{ ...INDICATOR_STYLE, backgroundColor: colors.border }}
-      containerStyle={{ backgroundColor: colors.card, borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS }}>
+      containerStyle={{
+        backgroundColor: colors.card,
+        borderTopLeftRadius: SHEET_RADIUS,
+        borderTopRightRadius: SHEET_RADIUS,
+      }}
+    >
       {title ? (
-        <Text role="heading" variant="title" numberOfLines={2} className="px-4 pb-2 pt-3">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          className="px-4 pb-2 pt-3"
+        >
           {title}
         </Text>
       ) : null}
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+      >
         <View className="gap-3 px-4 pb-4 pt-1">{children}</View>
       </ScrollView>
     </NativeActionSheet>

@@ -13,7 +13,13 @@ export interface EmptyStateProps {
   tone?: Tone;
 }
 
-export function EmptyState({ icon, title, message, action, tone }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone,
+}: EmptyStateProps) {
   return (
     <View className="items-center gap-4 px-8 py-16">
       <IconTile icon={icon} tone={tone} size="lg" />

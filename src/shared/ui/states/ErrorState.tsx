@@ -22,10 +22,33 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const action = { label: t('retry'), onPress: onRetry };
 
   if (error === null || (error instanceof ApiError && error.isNetworkError)) {
-    return <EmptyState icon={WifiOff} tone="warning" title={t('errors.title')} message={t('errors.offlineMessage')} action={action} />;
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title={t('errors.title')}
+        message={t('errors.offlineMessage')}
+        action={action}
+      />
+    );
   }
   if (isNotFoundError(error)) {
-    return <EmptyState icon={FileX} tone="neutral" title={t('errors.notFoundTitle')} message={t('errors.notFoundMessage')} />;
+    return (
+      <EmptyState
+        icon={FileX}
+        tone="neutral"
+        title={t('errors.notFoundTitle')}
+        message={t('errors.notFoundMessage')}
+      />
+    );
   }
-  return <EmptyState icon={CircleAlert} tone="danger" title={t('errors.title')} message={getErrorMessage(error)} action={action} />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={t('errors.title')}
+      message={getErrorMessage(error)}
+      action={action}
+    />
+  );
 }

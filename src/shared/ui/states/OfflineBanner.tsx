@@ -15,7 +15,12 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View accessible role="status" aria-live="polite" className="mb-2 flex-row flex-wrap items-center justify-center gap-x-2 bg-warning px-4 py-2">
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      className="mb-2 flex-row flex-wrap items-center justify-center gap-x-2 bg-warning px-4 py-2"
+    >
       <Icon icon={WifiOff} size={14} color="warning" />
       <Text variant="caption" weight="semibold" color="warning">
         {t('offline')}

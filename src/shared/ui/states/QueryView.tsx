@@ -12,7 +12,13 @@ export interface QueryState<Data = unknown> {
 }
 
 /** What a screen shows while `query` has no data. */
-export function QueryFallback({ query, skeleton }: { query: QueryState; skeleton: ReactNode }) {
+export function QueryFallback({
+  query,
+  skeleton,
+}: {
+  query: QueryState;
+  skeleton: ReactNode;
+}) {
   if (query.error || query.isPaused) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
@@ -26,7 +32,11 @@ interface QueryViewProps<Data> {
 }
 
 /** Cached data outlives a failed refresh, unless the server reports that the resource is gone. */
-export function QueryView<Data>({ query, skeleton = <DetailSkeleton />, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton = <DetailSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
   if (query.data === undefined || isNotFoundError(query.error)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }

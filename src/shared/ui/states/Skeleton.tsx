@@ -8,14 +8,34 @@ import { Card } from '../components/Card';
 const PLACEHOLDER_KEYS = [0, 1, 2, 3, 4, 5];
 
 export function Skeleton({ className }: { className: string }) {
-  return <View className={clsx('bg-border/70', !className.includes('rounded') && 'rounded-lg', className)} />;
+  return (
+    <View
+      className={clsx(
+        'bg-border/70',
+        !className.includes('rounded') && 'rounded-lg',
+        className,
+      )}
+    />
+  );
 }
 
 /** Announces a group of placeholder shapes as one loading indicator. */
-export function SkeletonGroup({ className, children }: { className: string; children: ReactNode }) {
+export function SkeletonGroup({
+  className,
+  children,
+}: {
+  className: string;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   return (
-    <View accessible aria-busy role="progressbar" aria-label={t('loading')} className={clsx('flex-1 overflow-hidden', className)}>
+    <View
+      accessible
+      aria-busy
+      role="progressbar"
+      aria-label={t('loading')}
+      className={clsx('flex-1 overflow-hidden', className)}
+    >
       {children}
     </View>
   );

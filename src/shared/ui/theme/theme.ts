@@ -4,8 +4,17 @@ import palette from './palette.json';
 
 export type ColorScheme = keyof typeof palette;
 export type ThemeColors = typeof palette.light;
-export type Tone = 'danger' | 'warning' | 'success' | 'info' | 'highlight' | 'neutral';
-export type ContentColor = 'default' | 'muted' | 'primary' | 'destructive' | 'onPrimary' | 'onDestructive' | 'onScrim' | Tone;
+export type Tone =
+  'danger' | 'warning' | 'success' | 'info' | 'highlight' | 'neutral';
+export type ContentColor =
+  | 'default'
+  | 'muted'
+  | 'primary'
+  | 'destructive'
+  | 'onPrimary'
+  | 'onDestructive'
+  | 'onScrim'
+  | Tone;
 
 export const CONTENT_COLOR_TOKENS: Record<ContentColor, keyof ThemeColors> = {
   default: 'foreground',

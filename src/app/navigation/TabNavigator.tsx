@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../../shared/i18n';
+import type { TabParamList } from '../../shared/navigation';
+import { TabHeaderActionsContext, useTheme } from '../../shared/ui';
+import { tabScreens } from './tabScreens';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 60;
+const LABEL_STYLE = {
+  fontSize: 12,
+  lineHeight: 16,
+  fontWeight: '600',
+} as const;
+
+const TABS = [
+  { name: 'Home', labelKey: 'tabs.home', Glyph: House },
+  { name: 'Notices', labelKey: 'tabs.notices', Glyph: Megaphone },
+  { name: 'Board', labelKey: 'tabs.board', Glyph: Newspaper },
+  { name: 'Calendar', labelKey: 'tabs.calendar', Glyph: CalendarDays },
+  { name: 'More', labelKey: 'tabs.more', Glyph: LayoutGrid },
+] as const;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <TabHeaderActionsContext.Provider value={null}>
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colors.mutedForeground,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: LABEL_STYLE,
+          tabBarAllowFontScaling: false,
+          tabBarStyle: {
+            height: TAB_BAR_HEIGHT + insets.bottom,
+            paddingTop: 2,
+          },
+        }}
+      >
+        {TABS.map(({ name, labelKey, Glyph }) => {
+          const component = tabScreens[name];
+          return (
+            component && (
+              <Tab.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={{
+                  title: t(labelKey),
+                  tabBarAccessibilityLabel: t(labelKey),
+                  tabBarIcon: ({ color, focused }) => (
+                    <Glyph
+                      color={color}
+                      size={23}
+                      strokeWidth={focused ? 2.3 : 1.9}
+                    />
+                  ),
+                }}
+              />
+            )
+          );
+        })}
+      </Tab.Navigator>
+    </TabHeaderActionsContext.Provider>
+  );
+}
