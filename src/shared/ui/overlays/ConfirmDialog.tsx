@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { useTranslation } from '../../i18n';
@@ -6,12 +6,9 @@ import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { useTheme } from '../theme/theme';
 
-const CONTENT_STYLE = {
-  width: 320,
-  maxWidth: '92%',
-  borderRadius: 24,
-  padding: 0,
-} as const;
+const MAX_WIDTH = 340;
+const SCREEN_MARGIN = 24;
+const CONTENT_STYLE = { minWidth: 0, margin: 0, padding: 0, borderRadius: 24 };
 const HEADER_STYLE = { margin: 0, padding: 0 };
 
 export interface ConfirmRequest {
@@ -32,6 +29,10 @@ export function ConfirmDialog({
 }: ConfirmRequest & { onResult: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const width = Math.min(
+    MAX_WIDTH,
+    useWindowDimensions().width - 2 * SCREEN_MARGIN,
+  );
   const cancel = () => onResult(false);
   return (
     <Dialog.Container
@@ -39,7 +40,7 @@ export function ConfirmDialog({
       onBackdropPress={cancel}
       onRequestClose={cancel}
       headerStyle={HEADER_STYLE}
-      contentStyle={{ ...CONTENT_STYLE, backgroundColor: colors.card }}
+      contentStyle={{ ...CONTENT_STYLE, width, backgroundColor: colors.card }}
     >
       <View
         role="alertdialog"
