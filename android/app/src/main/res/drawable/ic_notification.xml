@@ -4,6 +4,6 @@
     android:viewportWidth="108"
     android:viewportHeight="108">
     <group android:pivotX="54" android:pivotY="54" android:scaleX="1.5" android:scaleY="1.5">
-        <path android:fillColor="#FFFFFF" android:pathData="M28 24h31a4 4 0 0 1 4 4v9a4 4 0 0 1-4 4h-31a4 4 0 0 1-4-4v-9a4 4 0 0 1 4-4zM71 24h9a4 4 0 0 1 4 4v31a4 4 0 0 1-4 4h-9a4 4 0 0 1-4-4v-31a4 4 0 0 1 4-4zM49 67h31a4 4 0 0 1 4 4v9a4 4 0 0 1-4 4h-31a4 4 0 0 1-4-4v-9a4 4 0 0 1 4-4zM28 45h9a4 4 0 0 1 4 4v31a4 4 0 0 1-4 4h-9a4 4 0 0 1-4-4v-31a4 4 0 0 1 4-4zM54 48a6 6 0 1 1 0 12a6 6 0 1 1 0-12z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M38 24H70A14 14 0 0 1 84 38V70A14 14 0 0 1 70 84H64a3 3 0 0 1 -3 -3V74a3 3 0 0 1 3 -3H67a4 4 0 0 0 4 -4V41a4 4 0 0 0 -4 -4H41a4 4 0 0 0 -4 4V67a4 4 0 0 0 4 4H44a3 3 0 0 1 3 3V81a3 3 0 0 1 -3 3H38A14 14 0 0 1 24 70V38A14 14 0 0 1 38 24zM54 47a7 7 0 1 1 0 14a7 7 0 1 1 0 -14z" />
     </group>
 </vector>
