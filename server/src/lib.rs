@@ -1,3 +1,21 @@
 //! Server of Madang.
 
+pub mod accounts;
+pub mod audit;
+pub mod auth;
+pub mod commands;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod health;
+pub mod http;
+pub mod jobs;
+pub mod language;
+pub mod mail;
+pub mod push;
+pub mod realtime;
+pub mod router;
 pub mod search;
+pub mod server;
+pub mod state;
+pub mod storage;

@@ -72,11 +72,7 @@ fn build_lexemes(token: &Token) -> Vec<String> {
 
 fn build_filter_clauses(token: &Token) -> Vec<String> {
     match token.script {
-        Script::Alphabetic => vec![format!(
-            "('{}':* | '{}')",
-            token.text,
-            stem_word(&token.text)
-        )],
+        Script::Alphabetic => vec![format!("('{}':* | '{}')", token.text, stem_word(&token.text))],
         Script::Syllabic => build_syllable_clauses(&token.text),
     }
 }

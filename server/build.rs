@@ -1,0 +1,4 @@
+fn main() {
+    // `sqlx::migrate!` embeds this directory.
+    println!("cargo:rerun-if-changed=migrations");
+}

@@ -1,0 +1,65 @@
+//! The command line.
+
+pub mod create_building;
+mod serve;
+
+use serde::Serialize;
+use sqlx::PgPool;
+
+use crate::{
+    config::Config,
+    database,
+    language::{Language, LocalizedText},
+    router,
+};
+
+#[derive(clap::Parser)]
+#[command(name = "madang-server", version, about)]
+pub enum Command {
+    /// Applies migrations, then serves HTTP and sockets and runs jobs.
+    Serve(Box<Config>),
+    /// Creates a building and its first manager.
+    CreateBuilding {
+        #[command(flatten)]
+        database: DatabaseArguments,
+        #[command(flatten)]
+        arguments: create_building::Arguments,
+    },
+    /// Prints the OpenAPI document.
+    Openapi,
+}
+
+impl Command {
+    pub async fn run(self) -> anyhow::Result<()> {
+        match self {
+            Self::Serve(config) => serve::run(*config).await,
+            Self::CreateBuilding { database, arguments } => {
+                print_json(create_building::run(&database.connect().await?, arguments).await?)
+            }
+            Self::Openapi => print_json(router::build_openapi()),
+        }
+    }
+}
+
+#[derive(clap::Args)]
+pub struct DatabaseArguments {
+    /// Address of the PostgreSQL database.
+    #[arg(long, env, hide_env_values = true)]
+    database_url: String,
+}
+
+impl DatabaseArguments {
+    async fn connect(&self) -> anyhow::Result<PgPool> {
+        database::migrate(&self.database_url).await?;
+        database::create_pool(&self.database_url, 1)
+    }
+}
+
+fn print_json(value: impl Serialize) -> anyhow::Result<()> {
+    println!("{}", serde_json::to_string_pretty(&value)?);
+    Ok(())
+}
+
+fn describe_input_error(message: LocalizedText) -> String {
+    message.get(Language::En).to_owned()
+}

@@ -1,0 +1,56 @@
+//! What handlers, sockets and jobs share.
+
+use std::{ops::Deref, sync::Arc};
+
+use anyhow::Context;
+use object_store::ObjectStore;
+use sqlx::PgPool;
+
+use crate::{
+    auth::PasswordHasher,
+    config::Config,
+    database,
+    mail::Mailer,
+    push::{AcknowledgementBuffer, PushSender},
+    realtime::Hub,
+    storage,
+};
+
+#[derive(Clone)]
+pub struct AppState(Arc<Resources>);
+
+pub struct Resources {
+    pub config: Config,
+    pub pool: PgPool,
+    pub storage: Arc<dyn ObjectStore>,
+    pub mailer: Option<Mailer>,
+    pub password_hasher: PasswordHasher,
+    pub hub: Hub,
+    pub push_sender: Arc<dyn PushSender>,
+    pub push_acknowledgements: AcknowledgementBuffer,
+}
+
+impl AppState {
+    pub fn new(config: Config, push_sender: Arc<dyn PushSender>) -> anyhow::Result<Self> {
+        config.validate()?;
+        Ok(Self(Arc::new(Resources {
+            pool: database::create_pool(&config.database_url, config.database_pool_size)?,
+            storage: storage::open_store(config.storage_url.as_ref())
+                .context("STORAGE_URL is not usable")?,
+            mailer: Mailer::from_config(&config)?,
+            password_hasher: PasswordHasher::default(),
+            hub: Hub::default(),
+            push_sender,
+            push_acknowledgements: AcknowledgementBuffer::default(),
+            config,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = Resources;
+
+    fn deref(&self) -> &Resources {
+        &self.0
+    }
+}

@@ -1,0 +1,6 @@
+//! Calls a real server, on real PostgreSQL, as different users.
+
+mod accounts;
+mod auth;
+mod authorization;
+mod support;
