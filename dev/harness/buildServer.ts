@@ -13,8 +13,11 @@ interface CargoMessage {
   executable?: string | null;
 }
 
-/** Builds the server with cargo and copies it to `SERVER_BINARY_PATH`. */
+/** Builds the server with cargo and copies it to `SERVER_BINARY_PATH`. Set SKIP_SERVER_BUILD to reuse the last copy. */
 export function buildServer(): void {
+  if (process.env.SKIP_SERVER_BUILD && fs.existsSync(SERVER_BINARY_PATH)) {
+    return;
+  }
   const build = spawnSync(
     'cargo',
     ['build', '--message-format=json-render-diagnostics'],

@@ -1,0 +1,16 @@
+import type { FileStore } from '../../src/shared/services';
+
+/** Fake files are `data:` URIs, which need no copy and survive a restart. */
+export const fakeFileStore: FileStore = {
+  persistFile: async uri => uri,
+  deleteFile: async () => undefined,
+  deletePersistedFiles: async () => undefined,
+  async appendToForm(form, fieldName, file) {
+    const response = await fetch(file.uri);
+    // React Native's FormData type omits the standard file name parameter.
+    const standardForm: {
+      append(name: string, value: Blob, fileName: string): void;
+    } = form;
+    standardForm.append(fieldName, await response.blob(), file.name);
+  },
+};

@@ -1,0 +1,51 @@
+<!doctype html>
+<html>
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Madang</title>
+    <link rel="icon" href="data:," />
+    <script>
+      if (window === top && innerWidth > 520)
+        location.replace('/preview/frame.html');
+    </script>
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex-direction: column;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      button.notification {
+        position: fixed;
+        inset: 8px 8px auto;
+        padding: 16px;
+        border: 0;
+        border-radius: 16px;
+        background: #1e293bf2;
+        color: white;
+        font: 600 15px system-ui;
+        text-align: left;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <!-- After react-native-web's own styles in the head, so that class names override them. -->
+    <link rel="stylesheet" href="/preview/styles.css" />
+    <script src="/preview/bundle.js"></script>
+  </body>
+</html>

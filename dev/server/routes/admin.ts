@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerAdminRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerAssistantRoutes(_context: ServerContext) {
+  return {};
+}

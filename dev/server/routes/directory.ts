@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerDirectoryRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerHomeRoutes(_context: ServerContext) {
+  return {};
+}

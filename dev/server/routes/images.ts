@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerImagesRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerMessagesRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerModerationRoutes(_context: ServerContext) {
+  return {};
+}

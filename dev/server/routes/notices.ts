@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerNoticesRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from '../context';
+
+export function registerVotesRoutes(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ScreenSpec } from './types';
+
+export const adminScreens: ScreenSpec[] = [];

@@ -1,0 +1,3 @@
+export default async function stopEnvironment(): Promise<void> {
+  await globalThis.stopE2eEnvironment();
+}
