@@ -1,3 +1,4 @@
+import { AccountEffects } from './src/app/AccountEffects';
 import { RootNavigator } from './src/app/navigation';
 import { AppProviders } from './src/app/providers/AppProviders';
 import type { Services } from './src/shared/services';
@@ -6,6 +7,7 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <RootNavigator />
+      <AccountEffects />
     </AppProviders>
   );
 }

@@ -1,3 +1,14 @@
+import {
+  ChangePasswordScreen,
+  EditProfileScreen,
+  SettingsScreen,
+} from '../../features/settings';
 import type { StackScreens } from '../../shared/navigation';
+import { buildingPickerScreens } from './authScreens';
 
-export const settingsScreens: StackScreens = {};
+export const settingsScreens: StackScreens = {
+  Settings: SettingsScreen,
+  EditProfile: EditProfileScreen,
+  ChangePassword: ChangePasswordScreen,
+  ...buildingPickerScreens,
+};

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { OfflineProvider } from '../../shared/offline';
 import { useOptionalSession } from '../../shared/session';
 import { WriteQueueProvider } from '../../shared/writeQueue';
-import { useLiveUpdates } from './useLiveUpdates';
 
 function SignedInProviders({ children }: { children: ReactNode }) {
-  useLiveUpdates();
   return (
     <OfflineProvider>
       <WriteQueueProvider>{children}</WriteQueueProvider>

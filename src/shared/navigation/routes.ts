@@ -25,6 +25,7 @@ export type RootStackParamList = {
 
   // Settings
   Settings: undefined;
+  EditProfile: undefined;
   ChangePassword: undefined;
   JoinBuilding: undefined;
   DeleteAccount: undefined;
@@ -83,10 +84,15 @@ export type RootStackParamList = {
 
 export type RouteName = keyof RootStackParamList;
 
-export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 /** The screens that one feature contributes to the root stack. */
-export type StackScreens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+export type StackScreens = {
+  [Name in RouteName]?: ComponentType<ScreenProps<Name>>;
+};
 
 declare global {
   namespace ReactNavigation {

@@ -1,13 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSocket, useSocketEvent } from '../../shared/api';
-import {
-  invalidateResource,
-  isResource,
-  useIsOnline,
-} from '../../shared/query';
-import { useIsAppActive } from '../../shared/services';
-import { ACCOUNT_QUERY_KEY } from '../../shared/session';
+import { useSocket, useSocketEvent } from '../shared/api';
+import { invalidateResource, isResource, useIsOnline } from '../shared/query';
+import { useIsAppActive } from '../shared/services';
+import { ACCOUNT_QUERY_KEY } from '../shared/session';
 
 /** Keeps the socket connected while online, and refetches what the server reports as changed. */
 export function useLiveUpdates(): void {

@@ -1,0 +1,2 @@
+export { PushController } from './components/PushController';
+export { PushPermissionHint } from './components/PushPermissionHint';

@@ -1,0 +1,5 @@
+export { useEmailLanguageSync } from './hooks/useEmailLanguageSync';
+export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

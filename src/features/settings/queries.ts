@@ -1,0 +1,32 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi, type ApiBody } from '../../shared/api';
+import { ACCOUNT_QUERY_KEY, useSession } from '../../shared/session';
+import { useClearAccountData } from '../../shared/writeQueue';
+
+export function useUpdateAccount() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Updates of one scope run in order, so an older response cannot replace a newer one.
+    scope: { id: 'account' },
+    mutationFn: (body: ApiBody<'patch', '/me'>) => api.patch('/me', { body }),
+    onSuccess: account => queryClient.setQueryData(ACCOUNT_QUERY_KEY, account),
+  });
+}
+
+export function useChangePassword() {
+  const api = useApi();
+  return (body: ApiBody<'put', '/me/password'>) =>
+    api.put('/me/password', { body });
+}
+
+export function useDeleteAccount() {
+  const api = useApi();
+  const { signOut } = useSession();
+  const clearAccountData = useClearAccountData();
+  return async (body: ApiBody<'delete', '/me'>) => {
+    await api.delete('/me', { body });
+    await clearAccountData();
+    signOut();
+  };
+}

@@ -1,0 +1,13 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const TEXT_LIMITS = {
+  CompanyName: { minLength: 1, maxLength: 80 },
+  DeviceToken: { minLength: 1, maxLength: 512 },
+  Email: { minLength: 1, maxLength: 254 },
+  JoinCode: { minLength: 1, maxLength: 32 },
+  NewPassword: { minLength: 10, maxLength: 256 },
+  Password: { minLength: 1, maxLength: 256 },
+  PersonName: { minLength: 1, maxLength: 60 },
+  ResetCode: { minLength: 1, maxLength: 32 },
+  SearchText: { minLength: 0, maxLength: 100 },
+} as const;
