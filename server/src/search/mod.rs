@@ -12,18 +12,20 @@ pub use tokenizer::{Script, Token, build_bigrams, normalize_text, stem_word, tok
 
 /// Bounds the size of a filter's `tsquery`.
 const MAX_FILTER_CLAUSES: usize = 32;
+/// Particles that follow a one-syllable word, as in 물이 and 차를.
+const PARTICLES: &str = "이가은는을를도에만과와로의";
 
-/// Returns the `search_vector` of a row. Bind it as `$n::text::tsvector`.
+/// Returns the `search_vector` of a row. Bind it as `$n::text::tsvector`. Only the lexemes of
+/// `title` carry a position, with weight A, so that `ts_filter` can select them.
 pub fn build_document_vector(title: &str, body: &str) -> String {
-    let text = format!("{title}\n{body}");
-    let mut tokens = tokenize_text(&text);
-    // The joined form lets "wifi" find "Wi-Fi".
-    for compound in text.split_whitespace().filter(|word| word.contains('-')) {
-        tokens.extend(tokenize_text(&compound.replace('-', "")));
-    }
-    let lexemes: BTreeSet<String> = tokens.iter().flat_map(build_lexemes).collect();
-    let quoted: Vec<String> = lexemes.iter().map(|lexeme| format!("'{lexeme}'")).collect();
-    quoted.join(" ")
+    let title_lexemes = collect_lexemes(title);
+    let body_lexemes = collect_lexemes(body);
+    let entries: Vec<String> = title_lexemes
+        .iter()
+        .map(|lexeme| format!("'{lexeme}':1A"))
+        .chain(body_lexemes.difference(&title_lexemes).map(|lexeme| format!("'{lexeme}'")))
+        .collect();
+    entries.join(" ")
 }
 
 /// Returns the query of a list's search box, which requires every word of `input`, whole or as a
@@ -59,15 +61,35 @@ pub fn build_syllable_clauses(syllables: &str) -> Vec<String> {
         .collect()
 }
 
-fn build_lexemes(token: &Token) -> Vec<String> {
-    match token.script {
-        Script::Alphabetic => vec![token.text.clone(), stem_word(&token.text)],
-        Script::Syllabic => {
-            let mut lexemes = build_bigrams(&token.text);
-            lexemes.extend(token.text.chars().last().map(String::from));
-            lexemes
-        }
+/// Returns the lexeme that marks `syllable` as a whole word, which tells 물 from the end of 건물.
+pub fn build_one_syllable_lexeme(syllable: char) -> String {
+    format!("_{syllable}")
+}
+
+fn collect_lexemes(text: &str) -> BTreeSet<String> {
+    let mut tokens = tokenize_text(text);
+    // The joined form lets "wifi" find "Wi-Fi".
+    for compound in text.split_whitespace().filter(|word| word.contains('-')) {
+        tokens.extend(tokenize_text(&compound.replace('-', "")));
     }
+    tokens.iter().flat_map(build_lexemes).collect()
+}
+
+fn build_lexemes(token: &Token) -> Vec<String> {
+    if token.script == Script::Alphabetic {
+        return vec![token.text.clone(), stem_word(&token.text)];
+    }
+    let syllables: Vec<char> = token.text.chars().collect();
+    let mut lexemes = build_bigrams(&token.text);
+    lexemes.extend(syllables.last().map(char::to_string));
+    match syllables[..] {
+        [syllable] => lexemes.push(build_one_syllable_lexeme(syllable)),
+        [syllable, particle] if PARTICLES.contains(particle) => {
+            lexemes.push(build_one_syllable_lexeme(syllable));
+        }
+        _ => {}
+    }
+    lexemes
 }
 
 fn build_filter_clauses(token: &Token) -> Vec<String> {
@@ -85,7 +107,7 @@ mod tests {
     fn document_vector_holds_words_stems_and_bigrams() {
         assert_eq!(
             build_document_vector("Parking", "주차장"),
-            "'park' 'parking' '장' '주차' '차장'"
+            "'park':1A 'parking':1A '장' '주차' '차장'"
         );
     }
 
