@@ -1,3 +1,7 @@
+import { CalendarEventDetailScreen, CalendarEventFormScreen } from '../../features/calendar';
 import type { StackScreens } from '../../shared/navigation';
 
-export const calendarScreens: StackScreens = {};
+export const calendarScreens: StackScreens = {
+  CalendarEventDetail: CalendarEventDetailScreen,
+  CalendarEventForm: CalendarEventFormScreen,
+};

@@ -3,3 +3,4 @@ export { getErrorMessage } from './errorMessage';
 export { countCharacters } from './text';
 export { convertFromWallClock, convertToWallClock } from './timeZone';
 export { TimeZoneContext, useFormat, useTimeZone } from './useFormat';
+export { useToday } from './useToday';
