@@ -22,6 +22,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(BaseDocument::openapi())
         .merge(crate::accounts::build_router())
         .merge(crate::auth::build_router())
+        .merge(crate::calendar::build_router())
         .merge(crate::health::build_router())
         .merge(crate::push::build_router())
 }

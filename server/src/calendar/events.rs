@@ -60,7 +60,12 @@ enum Tombstones {
 }
 
 /// Loads a building event or one of `member`'s own. Another person's event does not exist for them.
-async fn find_event(connection: &mut PgConnection, member: &Member, id: Uuid, tombstones: Tombstones) -> ApiResult<Option<CalendarItem>> {
+async fn find_event(
+    connection: &mut PgConnection,
+    member: &Member,
+    id: Uuid,
+    tombstones: Tombstones,
+) -> ApiResult<Option<CalendarItem>> {
     let row = sqlx::query_as!(
         ItemRow,
         r#"SELECT id, 'event' AS "kind!: CalendarItemKind", owner_id, NULL::uuid AS source_id, title, note,
@@ -89,8 +94,16 @@ fn authorize_write(member: &Member, owner_id: Option<Uuid>) -> ApiResult<()> {
 }
 
 async fn publish_change(connection: &mut PgConnection, event: &CalendarItem) -> sqlx::Result<()> {
-    let audience = event.owner_id.map_or(Audience::Members, |owner_id| Audience::Users(vec![owner_id]));
-    realtime::publish_change(connection, event.building_id, Resource::CalendarEvent, event.id, audience).await
+    let audience =
+        event.owner_id.map_or(Audience::Members, |owner_id| Audience::Users(vec![owner_id]));
+    realtime::publish_change(
+        connection,
+        event.building_id,
+        Resource::CalendarEvent,
+        event.id,
+        audience,
+    )
+    .await
 }
 
 /// Add a personal event, or as a manager a building event.
@@ -129,7 +142,13 @@ pub(super) async fn create_calendar_event(
     let event = find_event(&mut transaction, &member, request.id, Tombstones::Include)
         .await?
         .filter(|event| event.owner_id == owner_id)
-        .ok_or_else(|| ApiError::conflict("id_in_use", "This event couldn't be saved. Please add it again.", "일정을 저장하지 못했습니다. 다시 등록해 주세요."))?;
+        .ok_or_else(|| {
+            ApiError::conflict(
+                "id_in_use",
+                "This event couldn't be saved. Please add it again.",
+                "일정을 저장하지 못했습니다. 다시 등록해 주세요.",
+            )
+        })?;
     if insertion.rows_affected() > 0 {
         publish_change(&mut transaction, &event).await?;
     }
@@ -139,9 +158,16 @@ pub(super) async fn create_calendar_event(
 
 /// Get a building event or one's own personal event.
 #[utoipa::path(get, path = "/buildings/{buildingId}/calendar-events/{id}", tag = "calendar", responses((status = OK, body = CalendarItem)))]
-pub(super) async fn get_calendar_event(State(state): State<AppState>, member: Member, PathId(id): PathId) -> ApiResult<Json<CalendarItem>> {
+pub(super) async fn get_calendar_event(
+    State(state): State<AppState>,
+    member: Member,
+    PathId(id): PathId,
+) -> ApiResult<Json<CalendarItem>> {
     let mut connection = state.pool.acquire().await?;
-    find_event(&mut connection, &member, id, Tombstones::Exclude).await?.map(Json).ok_or_else(ApiError::not_found)
+    find_event(&mut connection, &member, id, Tombstones::Exclude)
+        .await?
+        .map(Json)
+        .ok_or_else(ApiError::not_found)
 }
 
 /// Edit one's own personal event, or as a manager a building event.
@@ -154,10 +180,16 @@ pub(super) async fn update_calendar_event(
 ) -> ApiResult<Json<CalendarItem>> {
     let mut transaction = state.pool.begin().await?;
     // The lock keeps two partial edits from overwriting each other's fields.
-    sqlx::query!("SELECT id FROM calendar_events WHERE id = $1 AND building_id = $2 FOR UPDATE", id, member.building_id)
-        .fetch_optional(&mut *transaction)
-        .await?;
-    let current = find_event(&mut transaction, &member, id, Tombstones::Exclude).await?.ok_or_else(ApiError::not_found)?;
+    sqlx::query!(
+        "SELECT id FROM calendar_events WHERE id = $1 AND building_id = $2 FOR UPDATE",
+        id,
+        member.building_id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?;
+    let current = find_event(&mut transaction, &member, id, Tombstones::Exclude)
+        .await?
+        .ok_or_else(ApiError::not_found)?;
     authorize_write(&member, current.owner_id)?;
 
     let period = Period::parse(
@@ -195,9 +227,15 @@ pub(super) async fn update_calendar_event(
 
 /// Delete one's own personal event, or as a manager a building event.
 #[utoipa::path(delete, path = "/buildings/{buildingId}/calendar-events/{id}", tag = "calendar", responses((status = NO_CONTENT)))]
-pub(super) async fn delete_calendar_event(State(state): State<AppState>, member: Member, PathId(id): PathId) -> ApiResult<StatusCode> {
+pub(super) async fn delete_calendar_event(
+    State(state): State<AppState>,
+    member: Member,
+    PathId(id): PathId,
+) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    let event = find_event(&mut transaction, &member, id, Tombstones::Include).await?.ok_or_else(ApiError::not_found)?;
+    let event = find_event(&mut transaction, &member, id, Tombstones::Include)
+        .await?
+        .ok_or_else(ApiError::not_found)?;
     authorize_write(&member, event.owner_id)?;
 
     // The row stays as a tombstone, so that a replayed create cannot restore the event.

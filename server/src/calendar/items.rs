@@ -80,7 +80,8 @@ pub(super) struct ItemRow {
 
 impl ItemRow {
     pub(super) fn into_item(self, member: &Member) -> ApiResult<CalendarItem> {
-        let period = Period::from_columns((self.start_at, self.end_at), (self.start_date, self.end_date))?;
+        let period =
+            Period::from_columns((self.start_at, self.end_at), (self.start_date, self.end_date))?;
         let (start_date, end_date) = period.to_local_dates(member.time_zone);
         Ok(CalendarItem {
             id: self.id,
@@ -89,7 +90,9 @@ impl ItemRow {
             source: match self.kind {
                 CalendarItemKind::Event if self.owner_id.is_some() => CalendarSource::Personal,
                 CalendarItemKind::Event => CalendarSource::Building,
-                CalendarItemKind::NoticePublished | CalendarItemKind::NoticeEvent => CalendarSource::Notice,
+                CalendarItemKind::NoticePublished | CalendarItemKind::NoticeEvent => {
+                    CalendarSource::Notice
+                }
                 CalendarItemKind::VoteDeadline => CalendarSource::Vote,
             },
             kind: self.kind,
@@ -130,7 +133,11 @@ async fn fetch_rows(
 }
 
 /// Returns up to 500 of the items that `member` sees on the building's `dates`, earliest first.
-pub async fn list_items(executor: impl PgExecutor<'_>, member: &Member, dates: RangeInclusive<NaiveDate>) -> ApiResult<Vec<CalendarItem>> {
+pub async fn list_items(
+    executor: impl PgExecutor<'_>,
+    member: &Member,
+    dates: RangeInclusive<NaiveDate>,
+) -> ApiResult<Vec<CalendarItem>> {
     let rows = fetch_rows(executor, member, dates, None, MAX_UNPAGED_ITEMS).await?;
     rows.into_iter().map(|row| row.into_item(member)).collect()
 }
@@ -155,10 +162,23 @@ pub(super) async fn list_calendar_items(
     page_request: PageRequest,
 ) -> ApiResult<Json<Page<CalendarItem>>> {
     if to < from {
-        return Err(ApiError::invalid("invalid_date_range", "The last date can't be before the first.", "종료일은 시작일보다 빠를 수 없습니다.").on_field("to"));
+        return Err(ApiError::invalid(
+            "invalid_date_range",
+            "The last date can't be before the first.",
+            "종료일은 시작일보다 빠를 수 없습니다.",
+        )
+        .on_field("to"));
     }
-    let rows = fetch_rows(&state.pool, &member, from..=to, page_request.decode_cursor()?, page_request.fetch_limit()).await?;
+    let rows = fetch_rows(
+        &state.pool,
+        &member,
+        from..=to,
+        page_request.decode_cursor()?,
+        page_request.fetch_limit(),
+    )
+    .await?;
     let page = page_request.build_page(rows, |row| (row.sort_at, row.id));
-    let items = page.items.into_iter().map(|row| row.into_item(&member)).collect::<ApiResult<_>>()?;
+    let items =
+        page.items.into_iter().map(|row| row.into_item(&member)).collect::<ApiResult<_>>()?;
     Ok(Json(Page { items, next_cursor: page.next_cursor }))
 }

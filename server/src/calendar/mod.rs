@@ -14,5 +14,9 @@ use crate::state::AppState;
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(items::list_calendar_items, events::create_calendar_event))
-        .routes(routes!(events::get_calendar_event, events::update_calendar_event, events::delete_calendar_event))
+        .routes(routes!(
+            events::get_calendar_event,
+            events::update_calendar_event,
+            events::delete_calendar_event
+        ))
 }

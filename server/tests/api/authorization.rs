@@ -36,6 +36,11 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     // Notices and images
     // Votes
     // Calendar and Home
+    ("list_calendar_items", Member),
+    ("create_calendar_event", Member),
+    ("get_calendar_event", Member),
+    ("update_calendar_event", Member),
+    ("delete_calendar_event", Member),
     // Board, directory and marketplace
     // Messages
     // Assistant

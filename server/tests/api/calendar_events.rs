@@ -76,7 +76,10 @@ async fn a_tenant_cannot_add_a_building_event() {
     let app = TestApp::start().await;
     let tenant = app.create_building().await.add_tenant("Mina").await;
 
-    tenant.post(EVENTS_PATH, build_all_day_event("building")).await.expect_error(403, "manager_required");
+    tenant
+        .post(EVENTS_PATH, build_all_day_event("building"))
+        .await
+        .expect_error(403, "manager_required");
 
     assert!(list_items_on(&tenant, "2027-03-01").await.is_empty());
 }
@@ -97,7 +100,8 @@ async fn a_tenant_cannot_change_a_building_event() {
 #[tokio::test]
 async fn an_event_of_another_building_is_unknown() {
     let app = TestApp::start().await;
-    let path = create_event(&app.create_building().await.manager, build_all_day_event("building")).await;
+    let path =
+        create_event(&app.create_building().await.manager, build_all_day_event("building")).await;
     let foreign_manager = app.create_building().await.manager;
 
     foreign_manager.delete(&path).await.expect_error(404, "not_found");
@@ -121,7 +125,11 @@ async fn a_multi_day_event_is_listed_on_each_local_date() {
     let app = TestApp::start().await;
     let manager = app.create_building().await.manager;
 
-    create_event(&manager, build_event("personal", "2027-02-28T15:30:00Z", "2027-03-02T01:00:00+09:00")).await;
+    create_event(
+        &manager,
+        build_event("personal", "2027-02-28T15:30:00Z", "2027-03-02T01:00:00+09:00"),
+    )
+    .await;
 
     assert_eq!(count_items_per_day(&manager).await, [0, 1, 1, 0]);
 }
@@ -131,7 +139,11 @@ async fn an_event_that_ends_at_midnight_is_not_listed_on_the_next_day() {
     let app = TestApp::start().await;
     let manager = app.create_building().await.manager;
 
-    create_event(&manager, build_event("personal", "2027-03-01T22:00:00+09:00", "2027-03-02T00:00:00+09:00")).await;
+    create_event(
+        &manager,
+        build_event("personal", "2027-03-01T22:00:00+09:00", "2027-03-02T00:00:00+09:00"),
+    )
+    .await;
 
     assert_eq!(count_items_per_day(&manager).await, [0, 1, 0, 0]);
 }
@@ -178,7 +190,8 @@ async fn concurrent_creates_with_one_id_store_one_event() {
     let manager = app.create_building().await.manager;
     let event = build_all_day_event("personal");
 
-    let (first, second) = tokio::join!(manager.post(EVENTS_PATH, event.clone()), manager.post(EVENTS_PATH, event));
+    let (first, second) =
+        tokio::join!(manager.post(EVENTS_PATH, event.clone()), manager.post(EVENTS_PATH, event));
 
     assert_eq!(first.expect_success(), second.expect_success());
     assert_eq!(list_items_on(&manager, "2027-03-01").await.len(), 1);
@@ -221,7 +234,10 @@ async fn pages_continue_through_items_with_the_same_start() {
     let cursor = first_page["nextCursor"].as_str().unwrap();
     let second_page = manager.get(&format!("{path}&cursor={cursor}")).await.expect_success();
 
-    assert_eq!(second_page, json!({ "items": [list_items_on(&manager, "2027-03-01").await[2]], "nextCursor": null }));
+    assert_eq!(
+        second_page,
+        json!({ "items": [list_items_on(&manager, "2027-03-01").await[2]], "nextCursor": null })
+    );
 }
 
 #[tokio::test]
@@ -229,5 +245,8 @@ async fn a_reversed_date_range_is_refused() {
     let app = TestApp::start().await;
     let manager = app.create_building().await.manager;
 
-    manager.get("B/calendar-events?from=2027-03-02&to=2027-03-01").await.expect_error(422, "invalid_date_range");
+    manager
+        .get("B/calendar-events?from=2027-03-02&to=2027-03-01")
+        .await
+        .expect_error(422, "invalid_date_range");
 }

@@ -3,4 +3,5 @@
 mod accounts;
 mod auth;
 mod authorization;
+mod calendar_events;
 mod support;

@@ -1,4 +1,7 @@
-import { CalendarEventDetailScreen, CalendarEventFormScreen } from '../../features/calendar';
+import {
+  CalendarEventDetailScreen,
+  CalendarEventFormScreen,
+} from '../../features/calendar';
 import type { StackScreens } from '../../shared/navigation';
 
 export const calendarScreens: StackScreens = {

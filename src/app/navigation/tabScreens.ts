@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
+import { CalendarScreen } from '../../features/calendar';
 import { MoreScreen } from '../../features/more';
 import type { TabParamList } from '../../shared/navigation';
 
 export const tabScreens: Partial<Record<keyof TabParamList, ComponentType>> = {
+  Calendar: CalendarScreen,
   More: MoreScreen,
 };

@@ -12,7 +12,12 @@ import type { Queued } from '../../shared/writeQueue';
 export type CalendarItem = Queued<Schemas['CalendarItem']>;
 export type CalendarSource = CalendarItem['source'];
 
-export const CALENDAR_SOURCES = ['building', 'personal', 'notice', 'vote'] as const;
+export const CALENDAR_SOURCES = [
+  'building',
+  'personal',
+  'notice',
+  'vote',
+] as const;
 
 export const SOURCE_COLOR_CLASSES: Record<CalendarSource, string> = {
   building: 'bg-source-building',
@@ -27,18 +32,22 @@ const formatDate = (day: Date) => formatISO(day, { representation: 'date' });
 
 export const getMonth = (date: string) => date.slice(0, 7);
 
-export const shiftMonth = (month: string, offset: number) => getMonth(formatDate(addMonths(parseISO(month), offset)));
-
+export const shiftMonth = (month: string, offset: number) =>
+  getMonth(formatDate(addMonths(parseISO(month), offset)));
 
 /** Returns the dates that the month's grid shows: whole weeks, from Sunday. */
 export function listGridDates(month: string): string[] {
   const firstDay = parseISO(month);
-  return eachDayOfInterval({ start: startOfWeek(firstDay), end: endOfWeek(endOfMonth(firstDay)) }).map(formatDate);
+  return eachDayOfInterval({
+    start: startOfWeek(firstDay),
+    end: endOfWeek(endOfMonth(firstDay)),
+  }).map(formatDate);
 }
 
 /** Orders a day as an agenda: all-day events, timed items by start, then the notices posted that day. */
 function compareItems(first: CalendarItem, second: CalendarItem): number {
-  const isPublication = (item: CalendarItem) => Number(item.kind === 'noticePublished');
+  const isPublication = (item: CalendarItem) =>
+    Number(item.kind === 'noticePublished');
   return (
     isPublication(first) - isPublication(second) ||
     Number(second.allDay) - Number(first.allDay) ||
@@ -46,6 +55,11 @@ function compareItems(first: CalendarItem, second: CalendarItem): number {
   );
 }
 
-export function selectItemsOnDate(items: readonly CalendarItem[], date: string): CalendarItem[] {
-  return items.filter(item => item.startDate <= date && date <= item.endDate).sort(compareItems);
+export function selectItemsOnDate(
+  items: readonly CalendarItem[],
+  date: string,
+): CalendarItem[] {
+  return items
+    .filter(item => item.startDate <= date && date <= item.endDate)
+    .sort(compareItems);
 }

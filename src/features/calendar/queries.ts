@@ -3,7 +3,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi, type Schemas } from '../../shared/api';
 import { queryKeys } from '../../shared/query';
 import { useBuilding } from '../../shared/session';
-import { isUnsent, useQueuedItem, useQueuedItems } from '../../shared/writeQueue';
+import {
+  isUnsent,
+  useQueuedItem,
+  useQueuedItems,
+} from '../../shared/writeQueue';
 import { listGridDates } from './calendarItems';
 
 type ServerItem = Schemas['CalendarItem'];
@@ -39,7 +43,10 @@ export function useMonthItems(month: string) {
 
 /** Applies the personal events that still wait in the write queue. */
 export function useItemsWithQueuedEvents(serverItems: ServerItem[] = NO_ITEMS) {
-  return useQueuedItems('calendarEvent', serverItems, { position: 'end', addsEditedItems: true });
+  return useQueuedItems('calendarEvent', serverItems, {
+    position: 'end',
+    addsEditedItems: true,
+  });
 }
 
 /** Loads one event. A cached month or a queued write supplies it while the device is offline. */
@@ -48,16 +55,33 @@ export function useCalendarEvent(eventId: string) {
   const queryClient = useQueryClient();
   const { buildingId } = useBuilding();
   const cachedEvent = queryClient
-    .getQueriesData<ServerItem[]>({ queryKey: queryKeys.calendarEvent(buildingId, 'month') })
+    .getQueriesData<ServerItem[]>({
+      queryKey: queryKeys.calendarEvent(buildingId, 'month'),
+    })
     .flatMap(([, items]) => items ?? [])
     .find(item => item.id === eventId);
-  const isOnlyQueued = isUnsent(useQueuedItem('calendarEvent', eventId, cachedEvent));
+  const isOnlyQueued = isUnsent(
+    useQueuedItem('calendarEvent', eventId, cachedEvent),
+  );
 
   const query = useQuery({
     queryKey: queryKeys.calendarEvent(buildingId, 'detail', eventId),
-    queryFn: ({ signal }) => api.get('/buildings/{buildingId}/calendar-events/{id}', { path: { buildingId, id: eventId }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/buildings/{buildingId}/calendar-events/{id}', {
+        path: { buildingId, id: eventId },
+        signal,
+      }),
     enabled: !isOnlyQueued,
   });
-  const event = useQueuedItem('calendarEvent', eventId, query.data ?? cachedEvent);
-  return { data: event, error: query.error, isPaused: query.isPaused, refetch: query.refetch };
+  const event = useQueuedItem(
+    'calendarEvent',
+    eventId,
+    query.data ?? cachedEvent,
+  );
+  return {
+    data: event,
+    error: query.error,
+    isPaused: query.isPaused,
+    refetch: query.refetch,
+  };
 }

@@ -10,7 +10,10 @@ export function useToday(): string {
   const [today, setToday] = useState(() => format.localDate(new Date()));
 
   useEffect(() => {
-    const timer = setInterval(() => setToday(format.localDate(new Date())), CHECK_INTERVAL_MS);
+    const timer = setInterval(
+      () => setToday(format.localDate(new Date())),
+      CHECK_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [format]);
 

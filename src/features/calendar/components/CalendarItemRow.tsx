@@ -26,9 +26,13 @@ export function CalendarItemRow({ item, date }: CalendarItemRowProps) {
       return t('allDay');
     }
     if (isFirstDay !== isLastDay) {
-      return isFirstDay ? t('fromTime', { time: format.time(item.start) }) : t('untilTime', { time: format.time(item.end) });
+      return isFirstDay
+        ? t('fromTime', { time: format.time(item.start) })
+        : t('untilTime', { time: format.time(item.end) });
     }
-    return item.start === item.end ? format.time(item.start) : `${format.time(item.start)} – ${format.time(item.end)}`;
+    return item.start === item.end
+      ? format.time(item.start)
+      : `${format.time(item.start)} – ${format.time(item.end)}`;
   }
 
   function openSource() {
@@ -41,12 +45,24 @@ export function CalendarItemRow({ item, date }: CalendarItemRowProps) {
     }
   }
 
-  const description = item.kind === 'noticePublished' ? t('kinds.noticePublished') : `${describeTime()} · ${t(item.kind === 'voteDeadline' ? 'kinds.voteDeadline' : `sources.${item.source}`)}`;
+  const description =
+    item.kind === 'noticePublished'
+      ? t('kinds.noticePublished')
+      : `${describeTime()} · ${t(item.kind === 'voteDeadline' ? 'kinds.voteDeadline' : `sources.${item.source}`)}`;
 
   return (
     <View>
-      <Pressable role="button" onPress={openSource} className="flex-row items-center gap-3 px-4 py-3 active:bg-muted">
-        <View className={cn('w-1 self-stretch rounded-full', SOURCE_COLOR_CLASSES[item.source])} />
+      <Pressable
+        role="button"
+        onPress={openSource}
+        className="flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+      >
+        <View
+          className={cn(
+            'w-1 self-stretch rounded-full',
+            SOURCE_COLOR_CLASSES[item.source],
+          )}
+        />
         <View className="flex-1">
           <Text weight="medium" numberOfLines={2}>
             {item.title}

@@ -5,7 +5,13 @@ import type { DateData } from 'react-native-calendars';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { cn, Text, type ContentColor } from '../../../shared/ui';
-import { CALENDAR_SOURCES, getMonth, selectItemsOnDate, SOURCE_COLOR_CLASSES, type CalendarItem } from '../calendarItems';
+import {
+  CALENDAR_SOURCES,
+  getMonth,
+  selectItemsOnDate,
+  SOURCE_COLOR_CLASSES,
+  type CalendarItem,
+} from '../calendarItems';
 
 export interface GridState {
   today: string;
@@ -27,7 +33,9 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
 
   const date = dateData.dateString;
   const dayItems = selectItemsOnDate(grid.items, date);
-  const sources = CALENDAR_SOURCES.filter(source => dayItems.some(item => item.source === source));
+  const sources = CALENDAR_SOURCES.filter(source =>
+    dayItems.some(item => item.source === source),
+  );
   const isSelected = date === grid.selectedDate;
   const isToday = date === grid.today;
   const isInMonth = getMonth(date) === getMonth(grid.selectedDate);
@@ -42,18 +50,47 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
     return isInMonth ? 'default' : 'muted';
   }
 
-  const label = [format.longDate(date), isToday && t('today'), dayItems.length > 0 && t('itemCount', { count: dayItems.length })].filter(Boolean).join(', ');
+  const label = [
+    format.longDate(date),
+    isToday && t('today'),
+    dayItems.length > 0 && t('itemCount', { count: dayItems.length }),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
-    <Pressable role="button" aria-label={label} aria-selected={isSelected} onPress={() => grid.onSelectDate(date)} className="h-12 w-full items-center gap-0.5 pt-0.5 active:opacity-60">
-      <View className={cn('h-9 w-9 items-center justify-center rounded-full border', isSelected || isToday ? 'border-primary' : 'border-transparent', isSelected ? 'bg-primary' : 'bg-transparent')}>
-        <Text variant="label" weight={isInMonth ? 'semibold' : 'regular'} color={getTextColor()} maxFontSizeMultiplier={1.4}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => grid.onSelectDate(date)}
+      className="h-12 w-full items-center gap-0.5 pt-0.5 active:opacity-60"
+    >
+      <View
+        className={cn(
+          'h-9 w-9 items-center justify-center rounded-full border',
+          isSelected || isToday ? 'border-primary' : 'border-transparent',
+          isSelected ? 'bg-primary' : 'bg-transparent',
+        )}
+      >
+        <Text
+          variant="label"
+          weight={isInMonth ? 'semibold' : 'regular'}
+          color={getTextColor()}
+          maxFontSizeMultiplier={1.4}
+        >
           {dateData.day}
         </Text>
       </View>
       <View className="flex-row gap-0.5">
         {sources.map(source => (
-          <View key={source} className={cn('h-1.5 w-1.5 rounded-full', SOURCE_COLOR_CLASSES[source])} />
+          <View
+            key={source}
+            className={cn(
+              'h-1.5 w-1.5 rounded-full',
+              SOURCE_COLOR_CLASSES[source],
+            )}
+          />
         ))}
       </View>
     </Pressable>

@@ -7,7 +7,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { cn, IconButton, Text } from '../../../shared/ui';
-import { CALENDAR_SOURCES, getMonth, listGridDates, shiftMonth, SOURCE_COLOR_CLASSES } from '../calendarItems';
+import {
+  CALENDAR_SOURCES,
+  getMonth,
+  listGridDates,
+  shiftMonth,
+  SOURCE_COLOR_CLASSES,
+} from '../calendarItems';
 import { DayCell, GridStateContext, type GridState } from './DayCell';
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
@@ -41,16 +47,35 @@ export function MonthGrid(gridState: GridState) {
   return (
     <View className="overflow-hidden rounded-2xl border border-border bg-card">
       <View className="flex-row items-center py-1.5 pl-4 pr-1">
-        <Text role="heading" aria-live="polite" variant="title" className="flex-1">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="title"
+          className="flex-1"
+        >
           {format.month(selectedDate)}
         </Text>
-        <IconButton icon={ChevronLeft} label={t('previousMonth')} onPress={() => changeMonth(-1)} />
-        <IconButton icon={ChevronRight} label={t('nextMonth')} onPress={() => changeMonth(1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t('previousMonth')}
+          onPress={() => changeMonth(-1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('nextMonth')}
+          onPress={() => changeMonth(1)}
+        />
       </View>
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false}>
           <GridStateContext.Provider value={gridState}>
-            <Calendar key={month} current={`${month}-01`} customHeader={WeekdayRow} dayComponent={DayCell} theme={GRID_THEME} />
+            <Calendar
+              key={month}
+              current={`${month}-01`}
+              customHeader={WeekdayRow}
+              dayComponent={DayCell}
+              theme={GRID_THEME}
+            />
           </GridStateContext.Provider>
         </View>
       </GestureDetector>
@@ -64,7 +89,13 @@ function WeekdayRow() {
   return (
     <View aria-hidden className="flex-row pb-1">
       {SAMPLE_WEEK.map(date => (
-        <Text key={date} variant="caption" weight="medium" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+        <Text
+          key={date}
+          variant="caption"
+          weight="medium"
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {format.weekday(date)}
         </Text>
       ))}
@@ -78,7 +109,9 @@ function Legend() {
     <View className="mt-2 flex-row flex-wrap justify-center gap-x-4 gap-y-1 border-t border-border px-2 py-2.5">
       {CALENDAR_SOURCES.map(source => (
         <View key={source} className="flex-row items-center gap-1.5">
-          <View className={cn('h-2 w-2 rounded-full', SOURCE_COLOR_CLASSES[source])} />
+          <View
+            className={cn('h-2 w-2 rounded-full', SOURCE_COLOR_CLASSES[source])}
+          />
           <Text variant="caption">{t(`sources.${source}`)}</Text>
         </View>
       ))}

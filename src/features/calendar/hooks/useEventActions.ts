@@ -5,7 +5,11 @@ import { useInvalidate } from '../../../shared/query';
 import { useBuilding, useSession } from '../../../shared/session';
 import { useWriteQueue } from '../../../shared/writeQueue';
 import type { CalendarItem } from '../calendarItems';
-import { convertToRequestFields, getCoveredDates, type EventFormValues } from '../eventForm';
+import {
+  convertToRequestFields,
+  getCoveredDates,
+  type EventFormValues,
+} from '../eventForm';
 
 const EVENTS_PATH = '/buildings/{buildingId}/calendar-events';
 const EVENT_PATH = '/buildings/{buildingId}/calendar-events/{id}';
@@ -20,7 +24,10 @@ export function useEventActions() {
   const { buildingId } = useBuilding();
   const { user } = useSession();
 
-  function buildPreview(id: string, values: EventFormValues): Schemas['CalendarItem'] {
+  function buildPreview(
+    id: string,
+    values: EventFormValues,
+  ): Schemas['CalendarItem'] {
     return {
       ...convertToRequestFields(values, format),
       ...getCoveredDates(values, format),
@@ -40,14 +47,25 @@ export function useEventActions() {
   }
 
   function createEvent(id: string, values: EventFormValues) {
-    const body = { id, source: values.source, ...convertToRequestFields(values, format) };
+    const body = {
+      id,
+      source: values.source,
+      ...convertToRequestFields(values, format),
+    };
     if (values.source === 'building') {
-      return sendImmediately(() => api.post(EVENTS_PATH, { path: { buildingId }, body }));
+      return sendImmediately(() =>
+        api.post(EVENTS_PATH, { path: { buildingId }, body }),
+      );
     }
     return enqueue({
       operation: 'create',
       itemId: id,
-      request: { method: 'post', path: EVENTS_PATH, params: { buildingId }, body },
+      request: {
+        method: 'post',
+        path: EVENTS_PATH,
+        params: { buildingId },
+        body,
+      },
       preview: buildPreview(id, values),
     });
   }
@@ -55,24 +73,37 @@ export function useEventActions() {
   function updateEvent(id: string, values: EventFormValues) {
     const body = convertToRequestFields(values, format);
     if (values.source === 'building') {
-      return sendImmediately(() => api.patch(EVENT_PATH, { path: { buildingId, id }, body }));
+      return sendImmediately(() =>
+        api.patch(EVENT_PATH, { path: { buildingId, id }, body }),
+      );
     }
     return enqueue({
       operation: 'update',
       itemId: id,
-      request: { method: 'patch', path: EVENT_PATH, params: { buildingId, id }, body },
+      request: {
+        method: 'patch',
+        path: EVENT_PATH,
+        params: { buildingId, id },
+        body,
+      },
       preview: buildPreview(id, values),
     });
   }
 
   function deleteEvent({ id, source }: CalendarItem) {
     if (source === 'building') {
-      return sendImmediately(() => api.delete(EVENT_PATH, { path: { buildingId, id } }));
+      return sendImmediately(() =>
+        api.delete(EVENT_PATH, { path: { buildingId, id } }),
+      );
     }
     return enqueue({
       operation: 'delete',
       itemId: id,
-      request: { method: 'delete', path: EVENT_PATH, params: { buildingId, id } },
+      request: {
+        method: 'delete',
+        path: EVENT_PATH,
+        params: { buildingId, id },
+      },
     });
   }
 

@@ -5,19 +5,44 @@ import { View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../shared/api';
 import { useFormat, useToday } from '../../../shared/format';
-import { FormDateTimeField, FormScreen, FormSwitchRow, FormTextField, useZodForm } from '../../../shared/forms';
+import {
+  FormDateTimeField,
+  FormScreen,
+  FormSwitchRow,
+  FormTextField,
+  useZodForm,
+} from '../../../shared/forms';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useBuilding } from '../../../shared/session';
-import { DateTimeField, QueryView, RowGroup, Screen, SegmentedControl, Text, useToast } from '../../../shared/ui';
+import {
+  DateTimeField,
+  QueryView,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+  Text,
+  useToast,
+} from '../../../shared/ui';
 import { createClientId } from '../../../shared/writeQueue';
-import { convertToFormValues, createDefaultValues, createEventSchema, type EventFormValues } from '../eventForm';
+import {
+  convertToFormValues,
+  createDefaultValues,
+  createEventSchema,
+  type EventFormValues,
+} from '../eventForm';
 import { useEventActions } from '../hooks/useEventActions';
 import { useCalendarEvent } from '../queries';
 
-export function CalendarEventFormScreen({ route }: ScreenProps<'CalendarEventForm'>) {
+export function CalendarEventFormScreen({
+  route,
+}: ScreenProps<'CalendarEventForm'>) {
   const { eventId, date } = route.params;
-  return eventId ? <EditEventForm eventId={eventId} /> : <NewEventForm date={date} />;
+  return eventId ? (
+    <EditEventForm eventId={eventId} />
+  ) : (
+    <NewEventForm date={date} />
+  );
 }
 
 function NewEventForm({ date }: { date?: string }) {
@@ -39,7 +64,14 @@ function NewEventForm({ date }: { date?: string }) {
       onSubmit={async values => {
         await createEvent(eventId, values);
         toast.show(t('form.added'));
-        navigation.navigate('Tabs', { screen: 'Calendar', params: { date: format.localDate(values.start) } }, { pop: true });
+        navigation.navigate(
+          'Tabs',
+          {
+            screen: 'Calendar',
+            params: { date: format.localDate(values.start) },
+          },
+          { pop: true },
+        );
       }}
     />
   );
@@ -79,24 +111,43 @@ interface EventFormProps {
   onSubmit: (values: EventFormValues) => Promise<void>;
 }
 
-function EventForm({ title, canChooseSource, initialValues, onSubmit }: EventFormProps) {
+function EventForm({
+  title,
+  canChooseSource,
+  initialValues,
+  onSubmit,
+}: EventFormProps) {
   const { t } = useTranslation(['calendar', 'common']);
   const form = useZodForm(createEventSchema(useFormat()), initialValues);
   const { control } = form;
-  const [source, isAllDay, start] = useWatch({ control, name: ['source', 'allDay', 'start'] });
+  const [source, isAllDay, start] = useWatch({
+    control,
+    name: ['source', 'allDay', 'start'],
+  });
   const mode = isAllDay ? 'date' : 'datetime';
 
   /** Moves the end with the start, so that the event keeps its duration. */
   function changeStart(newStart: Date | null) {
     if (newStart) {
-      const durationMs = Math.max(0, form.getValues('end').getTime() - start.getTime());
+      const durationMs = Math.max(
+        0,
+        form.getValues('end').getTime() - start.getTime(),
+      );
       form.setValue('start', newStart, { shouldDirty: true });
-      form.setValue('end', new Date(newStart.getTime() + durationMs), { shouldDirty: true, shouldValidate: true });
+      form.setValue('end', new Date(newStart.getTime() + durationMs), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
   return (
-    <FormScreen title={title} form={form} submitLabel={t('common:save')} onSubmit={onSubmit}>
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={onSubmit}
+    >
       <View className="gap-2">
         {canChooseSource && (
           <SegmentedControl
@@ -110,13 +161,37 @@ function EventForm({ title, canChooseSource, initialValues, onSubmit }: EventFor
         )}
         <Text variant="secondary">{t(`visibility.${source}.description`)}</Text>
       </View>
-      <FormTextField control={control} name="title" label={t('form.title')} placeholder={t(`form.titlePlaceholder.${source}`)} characterLimit={TEXT_LIMITS.CalendarEventTitle.maxLength} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        placeholder={t(`form.titlePlaceholder.${source}`)}
+        characterLimit={TEXT_LIMITS.CalendarEventTitle.maxLength}
+      />
       <RowGroup>
         <FormSwitchRow control={control} name="allDay" title={t('allDay')} />
       </RowGroup>
-      <DateTimeField label={t('form.start')} mode={mode} value={start} onChange={changeStart} error={form.formState.errors.start?.message} />
-      <FormDateTimeField control={control} name="end" label={t('form.end')} mode={mode} />
-      <FormTextField control={control} name="note" label={t('note')} placeholder={t('common:optional')} multiline characterLimit={TEXT_LIMITS.CalendarEventNote.maxLength} />
+      <DateTimeField
+        label={t('form.start')}
+        mode={mode}
+        value={start}
+        onChange={changeStart}
+        error={form.formState.errors.start?.message}
+      />
+      <FormDateTimeField
+        control={control}
+        name="end"
+        label={t('form.end')}
+        mode={mode}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('note')}
+        placeholder={t('common:optional')}
+        multiline
+        characterLimit={TEXT_LIMITS.CalendarEventNote.maxLength}
+      />
     </FormScreen>
   );
 }

@@ -14,12 +14,26 @@ export const en = {
   detailTitle: 'Event',
   note: 'Note',
   loadFailed: "Couldn't load this month",
-  sources: { building: 'Building', personal: 'Personal', notice: 'Notice', vote: 'Vote' },
+  sources: {
+    building: 'Building',
+    personal: 'Personal',
+    notice: 'Notice',
+    vote: 'Vote',
+  },
   kinds: { noticePublished: 'Notice posted', voteDeadline: 'Vote deadline' },
-  empty: { title: 'Nothing scheduled', message: 'Add an event or pick another day.' },
+  empty: {
+    title: 'Nothing scheduled',
+    message: 'Add an event or pick another day.',
+  },
   visibility: {
-    personal: { title: 'Personal event', description: 'Only you can see this event.' },
-    building: { title: 'Building event', description: 'Everyone in the building can see this event.' },
+    personal: {
+      title: 'Personal event',
+      description: 'Only you can see this event.',
+    },
+    building: {
+      title: 'Building event',
+      description: 'Everyone in the building can see this event.',
+    },
   },
   form: {
     title: 'Title',
@@ -53,10 +67,19 @@ export const ko: Translation<typeof en> = {
   loadFailed: '이 달의 일정을 불러오지 못했습니다',
   sources: { building: '건물', personal: '개인', notice: '공지', vote: '투표' },
   kinds: { noticePublished: '공지 게시', voteDeadline: '투표 마감' },
-  empty: { title: '일정이 없습니다', message: '일정을 추가하거나 다른 날짜를 선택하세요.' },
+  empty: {
+    title: '일정이 없습니다',
+    message: '일정을 추가하거나 다른 날짜를 선택하세요.',
+  },
   visibility: {
-    personal: { title: '개인 일정', description: '나만 볼 수 있는 일정입니다.' },
-    building: { title: '건물 일정', description: '건물의 모든 구성원에게 보이는 일정입니다.' },
+    personal: {
+      title: '개인 일정',
+      description: '나만 볼 수 있는 일정입니다.',
+    },
+    building: {
+      title: '건물 일정',
+      description: '건물의 모든 구성원에게 보이는 일정입니다.',
+    },
   },
   form: {
     title: '제목',
