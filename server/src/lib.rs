@@ -13,6 +13,7 @@ pub mod http;
 pub mod jobs;
 pub mod language;
 pub mod mail;
+pub mod messages;
 pub mod push;
 pub mod realtime;
 pub mod router;

@@ -24,6 +24,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::auth::build_router())
         .merge(crate::calendar::build_router())
         .merge(crate::health::build_router())
+        .merge(crate::messages::build_router())
         .merge(crate::push::build_router())
 }
 

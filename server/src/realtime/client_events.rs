@@ -5,15 +5,20 @@ use serde_json::Value;
 use crate::{
     auth::Session,
     error::{ApiError, ApiResult},
+    messages,
     state::AppState,
 };
 
 /// Returns the payload of the acknowledgement.
 pub(super) async fn handle_event(
-    _state: &AppState,
-    _session: Session,
-    _name: &str,
-    _payload: Value,
+    state: &AppState,
+    session: Session,
+    name: &str,
+    payload: Value,
 ) -> ApiResult<Value> {
-    Err(ApiError::not_found())
+    match name {
+        "message:send" => messages::handle_send_event(state, session, payload).await,
+        "message:read" => messages::handle_read_event(state, session, payload).await,
+        _ => Err(ApiError::not_found()),
+    }
 }

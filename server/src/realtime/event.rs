@@ -5,7 +5,9 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-pub(super) const CHANNEL: &str = "madang_events";
+use crate::messages::ReadUpdate;
+
+pub const CHANNEL: &str = "madang_events";
 const MAX_IDS_PER_EVENT: usize = 100;
 
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
@@ -48,6 +50,8 @@ pub enum Event {
     MembershipsChanged { building_id: Uuid, membership_ids: Vec<Uuid> },
     SessionsEnded { user_id: Uuid },
     PushSent { push_id: i64 },
+    MessageSent { message_id: Uuid },
+    MessagesRead { update: ReadUpdate, peer_id: Option<Uuid> },
 }
 
 /// Delivers `event` to every instance when the caller's transaction commits.

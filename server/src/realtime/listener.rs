@@ -11,7 +11,7 @@ use super::{
     Audience, Event, Resource, ResourceChange, codec, event::CHANNEL,
     subscriptions::revalidate_users,
 };
-use crate::{database, push, state::AppState};
+use crate::{database, messages, push, state::AppState};
 
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 /// How often expired sessions are disconnected and a silently dead connection is detected.
@@ -95,6 +95,11 @@ async fn deliver_event(state: &AppState, event: Event) -> sqlx::Result<()> {
         }
         Event::SessionsEnded { user_id } => revalidate_users(state, &[user_id]).await,
         Event::PushSent { push_id } => push::emit_sent(state, push_id).await,
+        Event::MessageSent { message_id } => messages::emit_new_message(state, message_id).await,
+        Event::MessagesRead { update, peer_id } => {
+            messages::emit_read_update(state, &update, peer_id);
+            Ok(())
+        }
     }
 }
 

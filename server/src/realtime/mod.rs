@@ -10,7 +10,8 @@ mod subscriptions;
 
 pub use connection::upgrade_connection;
 pub use event::{
-    Audience, Event, Resource, ResourceChange, publish, publish_change, publish_membership_changes,
+    Audience, CHANNEL, Event, Resource, ResourceChange, publish, publish_change,
+    publish_membership_changes,
 };
 pub use hub::Hub;
 pub use listener::Listener;

@@ -43,6 +43,15 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     ("delete_calendar_event", Member),
     // Board, directory and marketplace
     // Messages
+    ("list_conversations", Member),
+    ("start_conversation", Member),
+    ("get_conversation", Member),
+    ("list_messages", Member),
+    ("send_message", Member),
+    ("count_unread_messages", Member),
+    ("mark_messages_read", Member),
+    ("block_member", Member),
+    ("unblock_member", Member),
     // Assistant
 ];
 

@@ -4,4 +4,6 @@ mod accounts;
 mod auth;
 mod authorization;
 mod calendar_events;
+mod message_delivery;
+mod messages;
 mod support;

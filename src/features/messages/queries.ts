@@ -174,11 +174,11 @@ export function useSetBlocked() {
       isBlocked: boolean;
     }) =>
       isBlocked
-        ? api.put('/buildings/{buildingId}/blocks/{userId}', {
-            path: { buildingId, userId },
+        ? api.put('/buildings/{buildingId}/blocks/{id}', {
+            path: { buildingId, id: userId },
           })
-        : api.delete('/buildings/{buildingId}/blocks/{userId}', {
-            path: { buildingId, userId },
+        : api.delete('/buildings/{buildingId}/blocks/{id}', {
+            path: { buildingId, id: userId },
           }),
     onSuccess: () =>
       queryClient.invalidateQueries({
