@@ -6,6 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MessagesHeaderButton } from '../../features/messages';
 import { useTranslation } from '../../shared/i18n';
 import type { TabParamList } from '../../shared/navigation';
 import { TabHeaderActionsContext, useTheme } from '../../shared/ui';
@@ -13,6 +14,7 @@ import { tabScreens } from './tabScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const HEADER_ACTIONS = <MessagesHeaderButton />;
 const TAB_BAR_HEIGHT = 60;
 const LABEL_STYLE = {
   fontSize: 12,
@@ -34,7 +36,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
 
   return (
-    <TabHeaderActionsContext.Provider value={null}>
+    <TabHeaderActionsContext.Provider value={HEADER_ACTIONS}>
       <Tab.Navigator
         screenOptions={{
           headerShown: false,

@@ -21,7 +21,11 @@ export function useServerReachability() {
   useEffect(
     () =>
       queryClient.getQueryCache().subscribe(event => {
-        if (event.type !== 'updated') {
+        // A query that needs no network reads the device, not the server.
+        if (
+          event.type !== 'updated' ||
+          event.query.options.networkMode === 'always'
+        ) {
           return;
         }
         const { action } = event;

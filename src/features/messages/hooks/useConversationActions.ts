@@ -4,7 +4,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useCallback } from 'react';
 import { useTranslation } from '../../../shared/i18n';
 import { useActionSheet, useConfirm, useToast } from '../../../shared/ui';
-import { useReportAction } from '../../moderation';
 import { useSetBlocked } from '../queries';
 import type { Conversation } from '../types';
 
@@ -16,7 +15,6 @@ export function useConversationActions(
   const showActionSheet = useActionSheet();
   const confirm = useConfirm();
   const toast = useToast();
-  const report = useReportAction();
   const blockMutation = useSetBlocked();
 
   function setBlocked(nextIsBlocked: boolean) {
@@ -78,10 +76,10 @@ export function useConversationActions(
         ],
       });
       if (choice === 'report') {
-        await report({ targetType: 'message', targetId: messageId });
+        toast.show(messageId);
       }
     },
-    [report, showActionSheet, t],
+    [toast, showActionSheet, t],
   );
 
   return {

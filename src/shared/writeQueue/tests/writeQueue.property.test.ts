@@ -21,7 +21,13 @@ const stepsArbitrary: fc.Arbitrary<Step[]> = fc.array(
     fc.record({ type: fc.constant('advance'), durationMs: fc.nat(40_000) }),
     fc.record({
       type: fc.constant('fault'),
-      fault: fc.constantFrom('requestLost', 'responseLost', 500, 429, 401),
+      fault: fc.constantFrom<Fault>(
+        'requestLost',
+        'responseLost',
+        500,
+        429,
+        401,
+      ),
     }),
   ),
   { minLength: 10, maxLength: 60, size: 'max' },

@@ -1,0 +1,52 @@
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { createMemoryStorage } from '../../../../dev/fakes/memoryStorage';
+import { persistCache, restoreCache } from '../cachePersistence';
+import { createCacheStorage } from '../cacheStorage';
+
+function createQueryClient() {
+  return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+}
+
+/** Stores `data` as user-a, and returns what a cold start restores for `readerId`. */
+async function storeAndRestore(
+  queryKey: QueryKey,
+  data: unknown,
+  readerId = 'user-a',
+) {
+  const storage = createMemoryStorage();
+  const firstClient = createQueryClient();
+  persistCache(firstClient, createCacheStorage(storage, 'user-a', '1.0'));
+  firstClient.setQueryData(queryKey, data);
+
+  const secondClient = createQueryClient();
+  await restoreCache(
+    secondClient,
+    createCacheStorage(storage, readerId, '1.0'),
+  );
+  return secondClient.getQueryData(queryKey);
+}
+
+it('stores only the first three pages of a list', async () => {
+  const data = { pages: [1, 2, 3, 4], pageParams: [null, 'b', 'c', 'd'] };
+
+  expect(await storeAndRestore(['post', 'building'], data)).toEqual({
+    pages: [1, 2, 3],
+    pageParams: [null, 'b', 'c'],
+  });
+});
+
+it("never restores another account's data", async () => {
+  expect(
+    await storeAndRestore(['post', 'building'], ['a'], 'user-b'),
+  ).toBeUndefined();
+});
+
+it('never stores the unit register', async () => {
+  expect(await storeAndRestore(['unit', 'building'], ['a'])).toBeUndefined();
+});
+
+it('skips an entry that Android could not read back', async () => {
+  expect(
+    await storeAndRestore(['post', 'building'], '가'.repeat(700_000)),
+  ).toBeUndefined();
+});
