@@ -1,3 +1,4 @@
+import { useMessageEvents } from '../features/messages';
 import { PushController } from '../features/push';
 import { useEmailLanguageSync } from '../features/settings';
 import { useOptionalSession } from '../shared/session';
@@ -6,6 +7,7 @@ import { useLiveUpdates } from './useLiveUpdates';
 function SignedInEffects() {
   useEmailLanguageSync();
   useLiveUpdates();
+  useMessageEvents();
   return <PushController />;
 }
 

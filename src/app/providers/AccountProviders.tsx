@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useMessageEvents } from '../../features/messages';
 import { OfflineProvider } from '../../shared/offline';
 import { useOptionalSession } from '../../shared/session';
 import { WriteQueueProvider } from '../../shared/writeQueue';
 
 function SignedInProviders({ children }: { children: ReactNode }) {
-  useMessageEvents();
   return (
     <OfflineProvider>
       <WriteQueueProvider>{children}</WriteQueueProvider>
