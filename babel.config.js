@@ -6,7 +6,7 @@ module.exports = {
   ],
   overrides: [
     {
-      test: './src/app/config.ts',
+      test: './src/app/createNativeServices.ts',
       plugins: [['module:react-native-dotenv', { moduleName: '@env' }]],
     },
   ],

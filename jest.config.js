@@ -1,6 +1,5 @@
 /** Packages that ship ES modules or JSX, and so need Babel. */
 const TRANSFORMED_PACKAGES = [
-  '@formatjs',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

@@ -80,6 +80,6 @@ export async function startLivePreview(): Promise<RequestHandler> {
     })
     .get('/bundle.js', (request, response, next) => {
       request.url = `/${ENTRY_PATH}.bundle?platform=web&dev=true`;
-      metro.middleware(request, response, next);
+      (metro.middleware as RequestHandler)(request, response, next);
     });
 }

@@ -28,6 +28,8 @@ configure({ asyncUtilTimeout: 20_000 });
 export let server: MemoryServer;
 
 beforeEach(async () => {
+  // Responses and socket events arrive over a real connection, so their updates cannot be wrapped in `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   server = await startMemoryServer();
 });
 

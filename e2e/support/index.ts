@@ -21,6 +21,7 @@ export {
   addOwner,
   approveMembership,
   createUniqueEmail,
+  signIn,
   signUp,
   TEST_PASSWORD,
 } from '../../dev/harness/people';

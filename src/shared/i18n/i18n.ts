@@ -1,6 +1,5 @@
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/ko.js';
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';

@@ -49,7 +49,7 @@ export interface PushService {
   register(): Promise<string | null>;
   getPermission(): Promise<PushPermission>;
   /** Shows `payload`, received over the socket, as an OS notification. */
-  display(payload: PushPayload, channelName: string): Promise<void>;
+  display(payload: PushPayload, categoryName: string): Promise<void>;
   onMessage(handler: (payload: PushPayload) => void): Unsubscribe;
   /** Also reports the notification that launched the app. */
   onOpen(handler: (payload: PushPayload) => void): Unsubscribe;
