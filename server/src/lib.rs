@@ -10,6 +10,7 @@ pub mod database;
 pub mod error;
 pub mod health;
 pub mod http;
+pub mod images;
 pub mod jobs;
 pub mod language;
 pub mod mail;

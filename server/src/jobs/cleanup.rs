@@ -2,7 +2,7 @@
 
 use std::time::Duration;
 
-use crate::state::AppState;
+use crate::{images, state::AppState};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(10 * 60);
 
@@ -17,5 +17,5 @@ pub(super) async fn run_periodically(state: &AppState) {
 
 pub async fn delete_expired_data(state: &AppState) -> anyhow::Result<()> {
     sqlx::raw_sql(include_str!("cleanup.sql")).execute(&state.pool).await?;
-    Ok(())
+    images::purge_unattached(state).await
 }

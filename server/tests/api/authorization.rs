@@ -34,6 +34,8 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     ("get_push_target", SignedIn),
     // Administration and register
     // Notices and images
+    ("upload_image", Member),
+    ("get_image", Member),
     // Votes
     // Calendar and Home
     ("list_calendar_items", Member),

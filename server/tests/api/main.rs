@@ -6,4 +6,5 @@ mod authorization;
 mod calendar_events;
 mod message_delivery;
 mod messages;
+mod images;
 mod support;
