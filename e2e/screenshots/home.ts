@@ -1,3 +1,5 @@
-import type { ScreenSpec } from './types';
+import { type ScreenSpec } from './types';
 
-export const homeScreens: ScreenSpec[] = [];
+export const homeScreens: ScreenSpec[] = [
+  { name: 'more', user: 'manager', route: ['Tabs', { screen: 'More' }] },
+];

@@ -63,7 +63,7 @@ interface FilterChipsProps<Value> {
 }
 
 /** Extends past the screen gutter of its parent, so that the chips scroll from edge to edge. */
-export function FilterChips<Value>({
+export function FilterChips<const Value>({
   options,
   value,
   onChange,

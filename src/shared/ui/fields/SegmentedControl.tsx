@@ -9,7 +9,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value>({
+export function SegmentedControl<const Value>({
   options,
   value,
   onChange,

@@ -11,7 +11,7 @@ export interface SelectFieldProps<Value> extends FieldProps {
   placeholder?: string;
 }
 
-export function SelectField<Value>({
+export function SelectField<const Value>({
   options,
   value,
   onChange,
