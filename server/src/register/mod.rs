@@ -1,0 +1,4 @@
+pub mod file;
+pub mod limits;
+pub mod share;
+pub mod text;
