@@ -21,6 +21,7 @@ pub enum AuditAction {
     OwnerUpdated,
     OwnerLinked,
     OwnerUnlinked,
+    OwnersMerged,
     UnitCreated,
     UnitUpdated,
     UnitDeleted,

@@ -3,6 +3,7 @@
 pub mod accounts;
 pub mod audit;
 pub mod auth;
+pub mod buildings;
 pub mod calendar;
 pub mod commands;
 pub mod config;
@@ -15,8 +16,10 @@ pub mod jobs;
 pub mod language;
 pub mod mail;
 pub mod messages;
+pub mod memberships;
 pub mod push;
 pub mod realtime;
+pub mod register;
 pub mod router;
 pub mod search;
 pub mod server;

@@ -23,9 +23,12 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::accounts::build_router())
         .merge(crate::auth::build_router())
         .merge(crate::calendar::build_router())
+        .merge(crate::buildings::build_router())
         .merge(crate::health::build_router())
         .merge(crate::messages::build_router())
         .merge(crate::images::build_router())
+        .merge(crate::memberships::build_router())
+        .merge(crate::register::build_router())
         .merge(crate::push::build_router())
 }
 

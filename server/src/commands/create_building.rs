@@ -10,12 +10,10 @@ use super::describe_input_error;
 use crate::{
     accounts::generate_join_code,
     auth::{Email, PersonName, issue_reset_code},
-    http::input::define_text,
+    buildings::BuildingName,
 };
 
 const RESET_CODE_LIFETIME: TimeDelta = TimeDelta::days(3);
-
-define_text!(BuildingName, 1..=80);
 
 #[derive(clap::Args)]
 pub struct Arguments {

@@ -1,6 +1,7 @@
 //! The command line.
 
 pub mod create_building;
+mod import_units;
 mod serve;
 
 use serde::Serialize;
@@ -25,6 +26,13 @@ pub enum Command {
         #[command(flatten)]
         arguments: create_building::Arguments,
     },
+    /// Imports a building's unit register from a CSV or XLSX file.
+    ImportUnits {
+        #[command(flatten)]
+        database: DatabaseArguments,
+        #[command(flatten)]
+        arguments: import_units::Arguments,
+    },
     /// Prints the OpenAPI document.
     Openapi,
 }
@@ -35,6 +43,9 @@ impl Command {
             Self::Serve(config) => serve::run(*config).await,
             Self::CreateBuilding { database, arguments } => {
                 print_json(create_building::run(&database.connect().await?, arguments).await?)
+            }
+            Self::ImportUnits { database, arguments } => {
+                import_units::run(&database.connect().await?, arguments).await
             }
             Self::Openapi => print_json(router::build_openapi()),
         }

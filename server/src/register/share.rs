@@ -13,20 +13,14 @@ pub struct Share {
 }
 
 impl Share {
-    pub const WHOLE: Self = Self {
-        numerator: 1,
-        denominator: 1,
-    };
+    pub const WHOLE: Self = Self { numerator: 1, denominator: 1 };
 
     /// Returns `None` if `ratio` is outside (0, 1] or its lowest terms do not fit in `i32`.
     pub fn from_ratio(ratio: &BigRational) -> Option<Self> {
         if *ratio <= BigRational::zero() || *ratio > BigRational::one() {
             return None;
         }
-        Some(Self {
-            numerator: ratio.numer().to_i32()?,
-            denominator: ratio.denom().to_i32()?,
-        })
+        Some(Self { numerator: ratio.numer().to_i32()?, denominator: ratio.denom().to_i32()? })
     }
 
     /// Validates a share from a client and returns it in lowest terms.
@@ -52,10 +46,7 @@ mod tests {
     use super::*;
 
     fn create_share(numerator: i32, denominator: i32) -> Share {
-        Share {
-            numerator,
-            denominator,
-        }
+        Share { numerator, denominator }
     }
 
     #[test]

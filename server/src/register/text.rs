@@ -2,7 +2,7 @@
 
 use unicode_normalization::UnicodeNormalization;
 
-pub const MAX_LABEL_LENGTH: usize = 20;
+const MAX_LABEL_LENGTH: usize = 20;
 
 /// Applies NFKC, lowercases, unifies dashes and removes whitespace. For comparison, not display.
 pub fn fold_text(text: &str) -> String {
@@ -26,12 +26,14 @@ pub fn normalize_wing(text: &str) -> Option<String> {
     normalize_label(text, &["동", ".0"])
 }
 
+/// Names a unit in the audit log. `wing` is empty in a building without wings.
+pub fn format_unit_label(wing: &str, number: &str) -> String {
+    format!("{wing} {number}").trim_start().to_owned()
+}
+
 fn normalize_label(text: &str, suffixes: &[&str]) -> Option<String> {
     let folded = fold_text(text);
-    let stem = suffixes
-        .iter()
-        .find_map(|suffix| folded.strip_suffix(suffix))
-        .unwrap_or(&folded);
+    let stem = suffixes.iter().find_map(|suffix| folded.strip_suffix(suffix)).unwrap_or(&folded);
     let label = strip_ordinal_prefix(stem).to_uppercase();
     let is_valid = label.chars().count() <= MAX_LABEL_LENGTH
         && label.chars().any(char::is_alphanumeric)

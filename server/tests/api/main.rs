@@ -3,8 +3,13 @@
 mod accounts;
 mod auth;
 mod authorization;
+mod buildings;
 mod calendar_events;
 mod message_delivery;
 mod messages;
 mod images;
+mod memberships;
+mod owners;
 mod support;
+mod unit_imports;
+mod units;

@@ -41,15 +41,20 @@ const LABELS: [(Column, &[&str]); 7] = [
     ]),
 ];
 
-static NON_METRIC_UNIT: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new(r"평(형|수)?($|[)\]])|pyeong|\bpy\b|sq\.?ft|ft2|squarefeet").expect("valid pattern"));
-static METRIC_UNIT: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new(r"(단위:?)?(m\^?2|sq\.?m|제곱미터|평방미터|squaremet(er|re)s)").expect("valid pattern"));
+static NON_METRIC_UNIT: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"평(형|수)?($|[)\]])|pyeong|\bpy\b|sq\.?ft|ft2|squarefeet").expect("valid pattern")
+});
+static METRIC_UNIT: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(단위:?)?(m\^?2|sq\.?m|제곱미터|평방미터|squaremet(er|re)s)")
+        .expect("valid pattern")
+});
 /// Labels under which a name, an area or a share is not the unit's owner, exclusive area or share.
 static UNRELATED_LABEL: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new("대지|토지|임차|입주|대리|분양|공용|공급|계약|land|tenant|sale|common|gross").expect("valid pattern")
+    Regex::new("대지|토지|임차|입주|대리|분양|공용|공급|계약|land|tenant|sale|common|gross")
+        .expect("valid pattern")
 });
-static PARENTHESIZED: LazyLock<Regex> = LazyLock::new(|| Regex::new(r"[(\[].*?[)\]]").expect("valid pattern"));
+static PARENTHESIZED: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"[(\[].*?[)\]]").expect("valid pattern"));
 
 pub struct Header {
     /// Index in the table's rows of the first row after the header.
@@ -91,13 +96,12 @@ impl Label {
             return None;
         }
         let without_note = PARENTHESIZED.replace_all(&self.upper, "");
-        [&joined, &self.lower, &self.upper, without_note.as_ref()]
-            .into_iter()
-            .enumerate()
-            .find_map(|(text_rank, text): (usize, &str)| {
+        [&joined, &self.lower, &self.upper, without_note.as_ref()].into_iter().enumerate().find_map(
+            |(text_rank, text): (usize, &str)| {
                 let (column, label_rank) = look_up_label(text)?;
                 Some((column, (text_rank, label_rank)))
-            })
+            },
+        )
     }
 
     fn is_non_metric(&self) -> bool {
@@ -106,7 +110,11 @@ impl Label {
 }
 
 fn normalize_label(text: &str) -> String {
-    METRIC_UNIT.replace_all(text, "").chars().filter(|character| character.is_alphanumeric()).collect()
+    METRIC_UNIT
+        .replace_all(text, "")
+        .chars()
+        .filter(|character| character.is_alphanumeric())
+        .collect()
 }
 
 fn look_up_label(text: &str) -> Option<(Column, usize)> {
@@ -125,21 +133,25 @@ struct Candidate {
 }
 
 fn list_candidates(rows: &[Row]) -> impl Iterator<Item = Candidate> {
-    rows.iter().take(SEARCH_ROW_COUNT).enumerate().filter(|(_, row)| !is_title(row)).filter_map(|(index, row)| {
-        let lower_row = rows.get(index + 1).filter(|lower_row| !contains_number(lower_row));
-        let cell_count = row.cells.len().max(lower_row.map_or(0, |lower_row| lower_row.cells.len()));
-        let labels: Vec<Label> = (0..cell_count)
-            .map(|cell_index| {
-                let upper = fold_text(row.get_cell(cell_index));
-                let lower = lower_row.map(|lower_row| fold_text(lower_row.get_cell(cell_index)));
-                let lower = lower.filter(|lower| *lower != upper).unwrap_or_default();
-                Label { upper, lower }
-            })
-            .collect();
-        let known_label_count = labels.iter().filter_map(Label::classify).count();
-        let row_count = 1 + usize::from(lower_row.is_some());
-        (known_label_count >= 2).then_some(Candidate { index, row_count, labels })
-    })
+    rows.iter().take(SEARCH_ROW_COUNT).enumerate().filter(|(_, row)| !is_title(row)).filter_map(
+        |(index, row)| {
+            let lower_row = rows.get(index + 1).filter(|lower_row| !contains_number(lower_row));
+            let cell_count =
+                row.cells.len().max(lower_row.map_or(0, |lower_row| lower_row.cells.len()));
+            let labels: Vec<Label> = (0..cell_count)
+                .map(|cell_index| {
+                    let upper = fold_text(row.get_cell(cell_index));
+                    let lower =
+                        lower_row.map(|lower_row| fold_text(lower_row.get_cell(cell_index)));
+                    let lower = lower.filter(|lower| *lower != upper).unwrap_or_default();
+                    Label { upper, lower }
+                })
+                .collect();
+            let known_label_count = labels.iter().filter_map(Label::classify).count();
+            let row_count = 1 + usize::from(lower_row.is_some());
+            (known_label_count >= 2).then_some(Candidate { index, row_count, labels })
+        },
+    )
 }
 
 /// A title has one value, which a merged range repeats in each of its cells.
@@ -150,7 +162,9 @@ fn is_title(row: &Row) -> bool {
 }
 
 fn contains_number(row: &Row) -> bool {
-    row.cells.iter().any(|cell| normalize_label(&fold_text(cell)).contains(|character: char| character.is_ascii_digit()))
+    row.cells.iter().any(|cell| {
+        normalize_label(&fold_text(cell)).contains(|character: char| character.is_ascii_digit())
+    })
 }
 
 pub fn has_header(rows: &[Row]) -> bool {
@@ -176,7 +190,9 @@ fn map_columns(candidate: &Candidate, title_rows: &[Row]) -> Result<Header, Prob
         match find_column(labels, column)? {
             Some(index) => indexes.push((column, index)),
             None if column == Column::Area => return Err(explain_missing_area(labels)),
-            None if matches!(column, Column::Number | Column::Floor) => return Err(Problem::MissingColumn(column)),
+            None if matches!(column, Column::Number | Column::Floor) => {
+                return Err(Problem::MissingColumn(column));
+            }
             None => {}
         }
     }
@@ -187,7 +203,9 @@ fn map_columns(candidate: &Candidate, title_rows: &[Row]) -> Result<Header, Prob
         indexes,
     };
     let get_label = |column| header.get_index(column).map(|index| labels[index].join());
-    if declares_pyeong(title_rows) && !get_label(Column::Area).is_some_and(|label| METRIC_UNIT.is_match(&label)) {
+    if declares_pyeong(title_rows)
+        && !get_label(Column::Area).is_some_and(|label| METRIC_UNIT.is_match(&label))
+    {
         return Err(Problem::AreaNotInSquareMeters);
     }
     header.has_percent_shares = get_label(Column::Share).is_some_and(|label| label.contains('%'));
@@ -208,7 +226,8 @@ fn find_column(labels: &[Label], column: Column) -> Result<Option<usize>, Proble
     match matches[..] {
         // Two exclusive areas are ambiguous under any labels, because the area decides votes.
         [(first_rank, _), (second_rank, _), ..]
-            if column == Column::Area || (first_rank == second_rank && column != Column::OwnerReference) =>
+            if column == Column::Area
+                || (first_rank == second_rank && column != Column::OwnerReference) =>
         {
             Err(Problem::DuplicateColumn(column))
         }
@@ -217,11 +236,17 @@ fn find_column(labels: &[Label], column: Column) -> Result<Option<usize>, Proble
 }
 
 fn explain_missing_area(labels: &[Label]) -> Problem {
-    let is_exclusive = |label: &Label| ["전용", "전유", "exclusive"].iter().any(|word| label.join().contains(word));
+    let is_exclusive = |label: &Label| {
+        ["전용", "전유", "exclusive"].iter().any(|word| label.join().contains(word))
+    };
     if labels.iter().any(|label| label.is_non_metric() && is_exclusive(label)) {
         return Problem::AreaNotInSquareMeters;
     }
-    match labels.iter().map(Label::join).find(|label| label.contains("면적") || label.contains("area")) {
+    match labels
+        .iter()
+        .map(Label::join)
+        .find(|label| label.contains("면적") || label.contains("area"))
+    {
         Some(label) => Problem::NoExclusiveArea { label },
         None => Problem::MissingColumn(Column::Area),
     }

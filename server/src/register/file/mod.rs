@@ -1,6 +1,7 @@
 //! Parses a unit register from a CSV or XLSX file, with no I/O.
 
 mod header;
+mod messages;
 mod problem;
 mod rows;
 mod table;

@@ -46,10 +46,7 @@ pub struct FileError {
 
 impl Problem {
     pub fn at_row(self, row: usize) -> FileError {
-        FileError {
-            row: Some(row),
-            problem: self,
-        }
+        FileError { row: Some(row), problem: self }
     }
 }
 

@@ -14,7 +14,10 @@ use crate::register::share::{Share, exceeds_whole};
 use crate::register::text::fold_text;
 
 static TOTAL_LABEL: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"^[\[(<]?(.*(합계|소계|총계|누계)|(.*[층동])?계|(grand|sub-?)?totals?|sum)([:\])>(].*)?$").expect("valid pattern")
+    Regex::new(
+        r"^[\[(<]?(.*(합계|소계|총계|누계)|(.*[층동])?계|(grand|sub-?)?totals?|sum)([:\])>(].*)?$",
+    )
+    .expect("valid pattern")
 });
 const FOOTNOTE_PREFIXES: [&str; 6] = ["※", "*", "#", "`", "주)", "이하"];
 const DATA_COLUMNS: [Column; 4] = [Column::Number, Column::Area, Column::Owner, Column::Share];
@@ -46,7 +49,10 @@ pub fn read_units(table: &Table, header: &Header) -> Result<Vec<FileUnit>, Vec<F
     let header_rows = &table.rows[..header.data_index];
     let rows: Vec<&Row> = table.rows[header.data_index..]
         .iter()
-        .filter(|row| is_data_row(row, header) && header_rows.iter().all(|header_row| header_row.cells != row.cells))
+        .filter(|row| {
+            is_data_row(row, header)
+                && header_rows.iter().all(|header_row| header_row.cells != row.cells)
+        })
         .collect();
     if rows.is_empty() {
         return Err(vec![Problem::NoUnits.into()]);
@@ -57,7 +63,9 @@ pub fn read_units(table: &Table, header: &Header) -> Result<Vec<FileUnit>, Vec<F
 
     let mut collector = UnitCollector {
         header,
-        has_decimal_comma: rows.iter().any(|row| values::has_decimal_comma(header.get_cell(row, Column::Area))),
+        has_decimal_comma: rows
+            .iter()
+            .any(|row| values::has_decimal_comma(header.get_cell(row, Column::Area))),
         units: Vec::new(),
         indexes_by_label: HashMap::new(),
         current_index: None,
@@ -67,7 +75,10 @@ pub fn read_units(table: &Table, header: &Header) -> Result<Vec<FileUnit>, Vec<F
         let has_extra_cells = row.cells.iter().skip(header.cell_count).any(|cell| !cell.is_empty());
         let result = if table.is_delimited && has_extra_cells {
             Err(Problem::ExtraCells)
-        } else if collector.current_index.is_none() && !errors.is_empty() && is_continuation_row(row, header) {
+        } else if collector.current_index.is_none()
+            && !errors.is_empty()
+            && is_continuation_row(row, header)
+        {
             // The row continues a unit whose error is already reported.
             Ok(())
         } else {
@@ -96,7 +107,8 @@ fn is_data_row(row: &Row, header: &Header) -> bool {
 fn is_footnote_row(row: &Row) -> bool {
     let mut cells = row.cells.iter().filter(|cell| !cell.is_empty());
     cells.next().is_some_and(|first_cell| {
-        FOOTNOTE_PREFIXES.iter().any(|prefix| first_cell.starts_with(prefix)) && cells.all(|cell| cell == first_cell)
+        FOOTNOTE_PREFIXES.iter().any(|prefix| first_cell.starts_with(prefix))
+            && cells.all(|cell| cell == first_cell)
     })
 }
 
@@ -104,7 +116,8 @@ fn is_footnote_row(row: &Row) -> bool {
 fn is_total_row(row: &Row, header: &Header) -> bool {
     let is_total_label = |cell: &str| TOTAL_LABEL.is_match(&fold_text(cell));
     let number = header.get_cell(row, Column::Number);
-    let is_unit = !number.is_empty() && values::parse_floor(header.get_cell(row, Column::Floor)).is_ok();
+    let is_unit =
+        !number.is_empty() && values::parse_floor(header.get_cell(row, Column::Floor)).is_ok();
     is_total_label(number) || (!is_unit && row.cells.iter().any(|cell| is_total_label(cell)))
 }
 
@@ -124,21 +137,28 @@ impl UnitCollector<'_> {
 
     /// Returns the index of the row's unit. A row that repeats a unit may omit its floor and area.
     fn add_unit(&mut self, row: &Row, previous_index: Option<usize>) -> Result<usize, Problem> {
-        let get_value = |column| Some(self.header.get_cell(row, column)).filter(|cell| !cell.is_empty());
-        let number = values::parse_unit_number(get_value(Column::Number).ok_or(Problem::MissingValue(Column::Number))?)?;
+        let get_value =
+            |column| Some(self.header.get_cell(row, column)).filter(|cell| !cell.is_empty());
+        let number = values::parse_unit_number(
+            get_value(Column::Number).ok_or(Problem::MissingValue(Column::Number))?,
+        )?;
         // An empty wing below a named one is either no wing or a merged cell that was saved as CSV.
-        let follows_wing = previous_index.is_some_and(|index| self.units[index].unit.wing.is_some());
+        let follows_wing =
+            previous_index.is_some_and(|index| self.units[index].unit.wing.is_some());
         if follows_wing && get_value(Column::Wing).is_none() {
             return Err(Problem::MissingValue(Column::Wing));
         }
         let wing = values::parse_wing(self.header.get_cell(row, Column::Wing))?;
         let floor = get_value(Column::Floor).map(values::parse_floor).transpose()?;
-        let area = get_value(Column::Area).map(|cell| values::parse_area(cell, self.has_decimal_comma)).transpose()?;
+        let area = get_value(Column::Area)
+            .map(|cell| values::parse_area(cell, self.has_decimal_comma))
+            .transpose()?;
 
         let label = (wing.clone(), number.clone());
         if let Some(&index) = self.indexes_by_label.get(&label) {
             let UnitRows { row_number, unit, .. } = &self.units[index];
-            let build_conflict = |column| Problem::ConflictingUnit { column, first_row: *row_number };
+            let build_conflict =
+                |column| Problem::ConflictingUnit { column, first_row: *row_number };
             if area.is_some_and(|area| area != unit.exclusive_area) {
                 return Err(build_conflict(Column::Area));
             }
@@ -161,11 +181,16 @@ impl UnitCollector<'_> {
     }
 
     fn add_owner(&mut self, row: &Row, unit_index: usize) -> Result<(), Problem> {
-        let get_value = |column| Some(self.header.get_cell(row, column)).filter(|cell| !matches!(*cell, "" | "-"));
+        let get_value = |column| {
+            Some(self.header.get_cell(row, column)).filter(|cell| !matches!(*cell, "" | "-"))
+        };
         let Some(name) = get_value(Column::Owner) else {
             // A whole share with no name is a prefilled cell. A partial one is an owner left out.
-            let is_partial = |cell| values::parse_share(cell, self.header.has_percent_shares) != Ok(Share::WHOLE);
-            let lacks_name = self.header.get_index(Column::Owner).is_some() && get_value(Column::Share).is_some_and(is_partial);
+            let is_partial = |cell| {
+                values::parse_share(cell, self.header.has_percent_shares) != Ok(Share::WHOLE)
+            };
+            let lacks_name = self.header.get_index(Column::Owner).is_some()
+                && get_value(Column::Share).is_some_and(is_partial);
             return if lacks_name { Err(Problem::MissingValue(Column::Owner)) } else { Ok(()) };
         };
         let owner = OwnerRow {
@@ -180,9 +205,9 @@ impl UnitCollector<'_> {
         if owners.len() == MAX_OWNERS_PER_UNIT {
             return Err(Problem::TooManyOwners);
         }
-        let duplicate = owners
-            .iter()
-            .find(|other| other.reference == owner.reference && fold_text(&other.name) == fold_text(&owner.name));
+        let duplicate = owners.iter().find(|other| {
+            other.reference == owner.reference && fold_text(&other.name) == fold_text(&owner.name)
+        });
         if let Some(duplicate) = duplicate {
             return Err(Problem::DuplicateOwner { first_row: duplicate.row_number });
         }
@@ -192,7 +217,9 @@ impl UnitCollector<'_> {
 }
 
 /// A sole owner with no share holds the whole unit. Co-owners each need one.
-fn resolve_shares(UnitRows { row_number, mut unit, owners }: UnitRows) -> Result<FileUnit, FileError> {
+fn resolve_shares(
+    UnitRows { row_number, mut unit, owners }: UnitRows,
+) -> Result<FileUnit, FileError> {
     let default_share = (owners.len() == 1).then_some(Share::WHOLE);
     for owner in owners {
         let share = owner.share.or(default_share);

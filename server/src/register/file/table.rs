@@ -67,7 +67,8 @@ fn read_delimited_text(text: &str) -> Result<Vec<Row>, Problem> {
     for separator in SEPARATORS {
         // The csv crate recognizes a quote only directly after the separator.
         let text = text.replace(&format!("{separator} \""), &format!("{separator}\""));
-        let first_rows: Vec<Row> = split_rows(&text, separator).take(header::SEARCH_ROW_COUNT).collect();
+        let first_rows: Vec<Row> =
+            split_rows(&text, separator).take(header::SEARCH_ROW_COUNT).collect();
         if header::has_header(&first_rows) {
             let rows: Vec<Row> = split_rows(&text, separator).take(MAX_RAW_ROW_COUNT + 1).collect();
             if rows.len() > MAX_RAW_ROW_COUNT {
@@ -142,11 +143,18 @@ fn measure_uncompressed_size(bytes: &[u8]) -> zip::result::ZipResult<u64> {
     Ok(size)
 }
 
-fn read_sheet(workbook: &mut Workbook, name: &str, remaining_cell_count: &mut usize) -> Result<Vec<Row>, Problem> {
-    let merged_ranges = workbook.merge_cells_by_sheet_name(name).map_err(|_| Problem::UnreadableFile)?;
+fn read_sheet(
+    workbook: &mut Workbook,
+    name: &str,
+    remaining_cell_count: &mut usize,
+) -> Result<Vec<Row>, Problem> {
+    let merged_ranges =
+        workbook.merge_cells_by_sheet_name(name).map_err(|_| Problem::UnreadableFile)?;
     let mut reader = workbook.worksheet_cells_reader(name).map_err(|_| Problem::UnreadableFile)?;
     let mut grid = Grid { rows: BTreeMap::new(), remaining_cell_count };
-    while let Some((cell, style_id)) = reader.next_cell_with_style_id().map_err(|_| Problem::UnreadableFile)? {
+    while let Some((cell, style_id)) =
+        reader.next_cell_with_style_id().map_err(|_| Problem::UnreadableFile)?
+    {
         let is_percentage = reader
             .styles()
             .get(style_id)
@@ -157,7 +165,8 @@ fn read_sheet(workbook: &mut Workbook, name: &str, remaining_cell_count: &mut us
     for range in merged_ranges {
         grid.fill_merged_range(range)?;
     }
-    let rows = grid.rows.into_iter().map(|(index, cells)| Row { number: index as usize + 1, cells });
+    let rows =
+        grid.rows.into_iter().map(|(index, cells)| Row { number: index as usize + 1, cells });
     Ok(rows.collect())
 }
 
@@ -167,14 +176,19 @@ struct Grid<'a> {
 }
 
 impl Grid<'_> {
-    fn set_cell(&mut self, (row_index, column_index): (u32, u32), text: String) -> Result<(), Problem> {
+    fn set_cell(
+        &mut self,
+        (row_index, column_index): (u32, u32),
+        text: String,
+    ) -> Result<(), Problem> {
         let column_index = column_index as usize;
         if text.is_empty() || column_index >= MAX_COLUMN_COUNT {
             return Ok(());
         }
         let cells = self.rows.entry(row_index).or_default();
         let cell_count = (column_index + 1).saturating_sub(cells.len()).max(1);
-        *self.remaining_cell_count = self.remaining_cell_count.checked_sub(cell_count).ok_or(Problem::FileTooLarge)?;
+        *self.remaining_cell_count =
+            self.remaining_cell_count.checked_sub(cell_count).ok_or(Problem::FileTooLarge)?;
         cells.resize(cells.len().max(column_index + 1), String::new());
         cells[column_index] = text;
         if self.rows.len() > MAX_RAW_ROW_COUNT {
@@ -202,11 +216,13 @@ fn format_cell(value: &DataRef, is_percentage: bool) -> String {
     match value {
         DataRef::Int(number) => format_number(*number as f64, is_percentage),
         DataRef::Float(number) => format_number(*number, is_percentage),
-        DataRef::String(text) | DataRef::DateTimeIso(text) | DataRef::DurationIso(text) => clean_cell(text),
+        DataRef::String(text) | DataRef::DateTimeIso(text) | DataRef::DurationIso(text) => {
+            clean_cell(text)
+        }
         DataRef::SharedString(text) => clean_cell(text),
-        DataRef::DateTime(date) => date
-            .as_datetime()
-            .map_or_else(|| date.to_string(), |date| date.date().to_string()),
+        DataRef::DateTime(date) => {
+            date.as_datetime().map_or_else(|| date.to_string(), |date| date.date().to_string())
+        }
         DataRef::Bool(flag) => flag.to_string(),
         DataRef::Error(error) => error.to_string(),
         DataRef::Empty => String::new(),
@@ -226,7 +242,9 @@ fn format_number(number: f64, is_percentage: bool) -> String {
 fn clean_cell(text: &str) -> String {
     let text: String = text.trim_start().nfc().take(MAX_CELL_LENGTH).collect();
     text.split(|character: char| {
-        character.is_whitespace() || character.is_control() || matches!(character, '\u{200B}' | '\u{FEFF}')
+        character.is_whitespace()
+            || character.is_control()
+            || matches!(character, '\u{200B}' | '\u{FEFF}')
     })
     .filter(|word| !word.is_empty())
     .collect::<Vec<_>>()

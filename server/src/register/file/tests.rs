@@ -10,8 +10,16 @@ const OFFICE_FILE: &str = include_str!("../../../tests/fixtures/registers/office
 fn describe_units(bytes: impl AsRef<[u8]>) -> Vec<String> {
     let describe_unit = |unit: &FileUnit| {
         let wing = unit.wing.as_deref().unwrap_or("-");
-        let owners = unit.owners.iter().map(|FileOwner { name, share, .. }| format!(" {name}={}/{}", share.numerator, share.denominator));
-        format!("{wing} {} {} {}{}", unit.number, unit.floor, unit.exclusive_area, owners.collect::<String>())
+        let owners = unit.owners.iter().map(|FileOwner { name, share, .. }| {
+            format!(" {name}={}/{}", share.numerator, share.denominator)
+        });
+        format!(
+            "{wing} {} {} {}{}",
+            unit.number,
+            unit.floor,
+            unit.exclusive_area,
+            owners.collect::<String>()
+        )
     };
     parse_register_file(bytes.as_ref()).unwrap().units.iter().map(describe_unit).collect()
 }
@@ -23,7 +31,8 @@ fn list_errors(bytes: impl AsRef<[u8]>) -> Vec<FileError> {
 /// Writes numeric text as number cells, as a spreadsheet does.
 fn build_sheet(text: &str) -> Worksheet {
     let mut sheet = Worksheet::new();
-    let reader = csv::ReaderBuilder::new().has_headers(false).flexible(true).from_reader(text.as_bytes());
+    let reader =
+        csv::ReaderBuilder::new().has_headers(false).flexible(true).from_reader(text.as_bytes());
     for (row, record) in (0..).zip(reader.into_records()) {
         for (column, cell) in (0..).zip(&record.unwrap()) {
             match cell.replace(',', "").parse::<f64>() {
@@ -69,13 +78,21 @@ fn utf16_file_equals_its_utf8_form() {
 
 #[test]
 fn workbook_equals_its_csv_form() {
-    assert_eq!(describe_units(save_workbook([build_sheet(OFFICE_FILE)])), describe_units(OFFICE_FILE));
+    assert_eq!(
+        describe_units(save_workbook([build_sheet(OFFICE_FILE)])),
+        describe_units(OFFICE_FILE)
+    );
 }
 
 #[test]
 fn other_separators_are_accepted() {
     for separator in [";", "\t", "|"] {
-        assert_eq!(describe_units("Floor,Exclusive Area (m²),Unit No.\n1,45.2,101".replace(',', separator)), ["- 101 1 45.2"]);
+        assert_eq!(
+            describe_units(
+                "Floor,Exclusive Area (m²),Unit No.\n1,45.2,101".replace(',', separator)
+            ),
+            ["- 101 1 45.2"]
+        );
     }
 }
 
@@ -149,7 +166,11 @@ fn sale_area_is_never_read_as_exclusive_area() {
 
 #[test]
 fn area_in_pyeong_is_refused() {
-    for text in ["호실,층,전용면적(평)\n101,1,13", "(단위: 평)\n호실,층,전용면적\n101,1,13", "호실,층,전용면적\n101,1,13평"] {
+    for text in [
+        "호실,층,전용면적(평)\n101,1,13",
+        "(단위: 평)\n호실,층,전용면적\n101,1,13",
+        "호실,층,전용면적\n101,1,13평",
+    ] {
         assert_eq!(list_errors(text)[0].problem, Problem::AreaNotInSquareMeters, "{text}");
     }
 }

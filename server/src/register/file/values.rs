@@ -27,17 +27,23 @@ static DATE: LazyLock<Regex> = LazyLock::new(|| {
     ))
 });
 static FLOOR: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"^제?(?:(?<basement>지하|지|비|basement|b|-)|지상|floor|level|f|l)?제?(?<level>[0-9]{1,3})(?:\.0+)?(?:st|nd|rd|th)?(?:층|floor|fl|f)?$")
+    compile_pattern(
+        r"^제?(?:(?<basement>지하|지|비|basement|b|-)|지상|floor|level|f|l)?제?(?<level>[0-9]{1,3})(?:\.0+)?(?:st|nd|rd|th)?(?:층|floor|fl|f)?$",
+    )
 });
-static PLAIN_NUMBER: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"^([0-9]*\.?[0-9]+|[1-9][0-9]{0,2}(,[0-9]{3})+(\.[0-9]+)?)$"));
+static PLAIN_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(r"^([0-9]*\.?[0-9]+|[1-9][0-9]{0,2}(,[0-9]{3})+(\.[0-9]+)?)$")
+});
 static DECIMAL_COMMA_NUMBER: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern(r"^([0-9]+|[1-9][0-9]{0,2}(\.[0-9]{3})+),[0-9]+$"));
-static SCIENTIFIC_NUMBER: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"^[0-9](\.[0-9]{1,15})?e[-+]?0?[0-9]$"));
-static SINGLE_GROUP_NUMBER: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"^[1-9][0-9]{0,2}[.,][0-9]{3}$"));
+static SCIENTIFIC_NUMBER: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"^[0-9](\.[0-9]{1,15})?e[-+]?0?[0-9]$"));
+static SINGLE_GROUP_NUMBER: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"^[1-9][0-9]{0,2}[.,][0-9]{3}$"));
 /// `김민수 외 1인`, or a list of Korean personal names.
-static OWNER_LIST: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"외 ?\d+ ?[인명]?\)?$|^[가-힣]{2,4}( ?[,/·&] ?[가-힣]{2,4})+$"));
+static OWNER_LIST: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(r"외 ?\d+ ?[인명]?\)?$|^[가-힣]{2,4}( ?[,/·&] ?[가-힣]{2,4})+$")
+});
 
 fn build_value_problem(column: Column, cell: &str) -> Problem {
     let value = cell.to_owned();
@@ -131,17 +137,24 @@ pub fn parse_share(cell: &str, is_percent_column: bool) -> Result<Share, Problem
     } else {
         parse_decimal_share(text, if is_percent_column { 2 } else { 0 })
     };
-    ratio.as_ref().and_then(Share::from_ratio).ok_or_else(|| build_value_problem(Column::Share, cell))
+    ratio
+        .as_ref()
+        .and_then(Share::from_ratio)
+        .ok_or_else(|| build_value_problem(Column::Share, cell))
 }
 
 fn create_ratio(mantissa: i128, scale: u32) -> BigRational {
-    BigRational::from_integer(mantissa.into()) / BigRational::from_integer(10.into()).pow(scale as i32)
+    BigRational::from_integer(mantissa.into())
+        / BigRational::from_integer(10.into()).pow(scale as i32)
 }
 
 fn parse_fraction(numerator: &str, denominator: &str) -> Option<BigRational> {
     let numerator = parse_number(numerator)?;
     let denominator = parse_number(denominator).filter(|number| !number.is_zero())?;
-    Some(create_ratio(numerator.mantissa(), numerator.scale()) / create_ratio(denominator.mantissa(), denominator.scale()))
+    Some(
+        create_ratio(numerator.mantissa(), numerator.scale())
+            / create_ratio(denominator.mantissa(), denominator.scale()),
+    )
 }
 
 /// Divides by ten `extra_scale` times, and restores a fraction such as 1/3 from 0.333333333.
@@ -174,7 +187,8 @@ pub fn parse_owner_name(cell: &str) -> Result<String, Problem> {
 /// Returns `None` for a placeholder such as `-`, `없음` or `000-0000`, which identifies nobody.
 pub fn parse_owner_reference(cell: &str) -> Option<String> {
     let is_identifying = cell.contains(|character| matches!(character, '1'..='9' | '@'));
-    is_identifying.then(|| fold_text(cell).chars().filter(|character| character.is_alphanumeric()).collect())
+    is_identifying
+        .then(|| fold_text(cell).chars().filter(|character| character.is_alphanumeric()).collect())
 }
 
 #[cfg(test)]
@@ -252,14 +266,20 @@ mod tests {
     #[test]
     fn share_saved_as_a_date_is_reported_as_such() {
         for cell in ["01월 02일", "2-Jan", "Jan-02", "2027-01-02", "1/2/2027"] {
-            assert!(matches!(parse_share(cell, false), Err(Problem::ConvertedToDate { .. })), "{cell}");
+            assert!(
+                matches!(parse_share(cell, false), Err(Problem::ConvertedToDate { .. })),
+                "{cell}"
+            );
         }
     }
 
     #[test]
     fn cell_with_several_owners_is_refused() {
         for cell in ["김민수, 이서연", "김민수 외 1인"] {
-            assert!(matches!(parse_owner_name(cell), Err(Problem::MultipleOwnersInCell { .. })), "{cell}");
+            assert!(
+                matches!(parse_owner_name(cell), Err(Problem::MultipleOwnersInCell { .. })),
+                "{cell}"
+            );
         }
     }
 
