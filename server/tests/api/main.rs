@@ -5,6 +5,7 @@ mod auth;
 mod authorization;
 mod buildings;
 mod calendar_events;
+mod memberships;
 mod message_delivery;
 mod messages;
 mod images;
