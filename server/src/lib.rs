@@ -17,6 +17,7 @@ pub mod language;
 pub mod mail;
 pub mod memberships;
 pub mod messages;
+pub mod notices;
 pub mod push;
 pub mod realtime;
 pub mod register;

@@ -29,6 +29,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::images::build_router())
         .merge(crate::memberships::build_router())
         .merge(crate::register::build_router())
+        .merge(crate::notices::build_router())
         .merge(crate::push::build_router())
 }
 

@@ -56,6 +56,14 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     // Notices and images
     ("upload_image", Member),
     ("get_image", Member),
+    ("list_notices", Member),
+    ("get_notice", Member),
+    ("create_notice", Manager),
+    ("update_notice", Manager),
+    ("delete_notice", Manager),
+    ("mark_notice_read", Member),
+    ("get_unread_notice_count", Member),
+    ("get_notice_readership", Manager),
     // Votes
     // Calendar and Home
     ("list_calendar_items", Member),

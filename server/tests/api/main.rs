@@ -11,6 +11,8 @@ mod messages;
 mod images;
 mod memberships;
 mod owners;
+mod notice_delivery;
+mod notices;
 mod support;
 mod unit_imports;
 mod units;

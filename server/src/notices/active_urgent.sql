@@ -1,0 +1,29 @@
+-- $1 building, $2 membership, $3 unread cutoff
+SELECT
+    id AS "id!",
+    author_id,
+    title AS "title!",
+    left(body, 300) AS "body!",
+    substr(body, 301, 1) <> '' AS "is_body_truncated!",
+    type AS "type!: NoticeType",
+    status AS "status!: NoticeStatus",
+    pin_slot IS NOT NULL AS "pinned!",
+    pinned_at,
+    pins_on_publish AS "pins_on_publish!",
+    event_start,
+    event_end,
+    image_ids AS "images!",
+    published_at,
+    edited_at,
+    created_at AS "created_at!",
+    status = 'published' AND coalesce(renotified_at, published_at) > $3 AND (
+        SELECT true FROM notice_reads WHERE notice_id = notices.id AND membership_id = $2
+    ) IS NULL AS "is_unread!"
+FROM notices
+WHERE building_id = $1 AND status = 'published' AND type = 'urgent' AND coalesce(
+    event_end,
+    event_start + interval '1 day',
+    coalesce(renotified_at, published_at) + interval '3 days'
+) > now()
+ORDER BY published_at DESC
+LIMIT 1
