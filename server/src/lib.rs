@@ -26,3 +26,4 @@ pub mod search;
 pub mod server;
 pub mod state;
 pub mod storage;
+pub mod votes;

@@ -31,6 +31,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::register::build_router())
         .merge(crate::notices::build_router())
         .merge(crate::push::build_router())
+        .merge(crate::votes::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

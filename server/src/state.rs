@@ -14,6 +14,7 @@ use crate::{
     push::{AcknowledgementBuffer, PushSender},
     realtime::Hub,
     storage,
+    votes::ProgressScheduler,
 };
 
 #[derive(Clone)]
@@ -26,6 +27,7 @@ pub struct Resources {
     pub mailer: Option<Mailer>,
     pub password_hasher: PasswordHasher,
     pub hub: Hub,
+    pub vote_progress: ProgressScheduler,
     pub push_sender: Arc<dyn PushSender>,
     pub push_acknowledgements: AcknowledgementBuffer,
 }
@@ -40,6 +42,7 @@ impl AppState {
             mailer: Mailer::from_config(&config)?,
             password_hasher: PasswordHasher::default(),
             hub: Hub::default(),
+            vote_progress: ProgressScheduler::default(),
             push_sender,
             push_acknowledgements: AcknowledgementBuffer::default(),
             config,

@@ -18,7 +18,7 @@ use crate::{
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Madang API", description = "HTTP API of the Madang server."),
-    components(schemas(ErrorBody, PushPayload, ResourceChange, SearchText)),
+    components(schemas(ErrorBody, PushPayload, ResourceChange, SearchText, crate::votes::VoteProgress)),
     security(("bearer" = [])),
 )]
 pub struct BaseDocument;

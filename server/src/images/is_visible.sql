@@ -7,7 +7,9 @@ SELECT coalesce(CASE parent_kind
     WHEN 'listing' THEN (
         SELECT status = 'visible' OR status = 'hidden' AND $4 FROM listings WHERE id = parent_id)
     WHEN 'company' THEN (SELECT true FROM companies WHERE id = parent_id)
-    WHEN 'ballot' THEN $4
+    WHEN 'ballot' THEN $4 OR EXISTS (
+        SELECT FROM ballots JOIN owners ON owners.id = owner_id JOIN memberships ON memberships.id = membership_id
+        WHERE ballots.id = parent_id AND user_id = $3)
     ELSE uploader_id = $3
 END, false) AS "is_visible!"
 FROM images

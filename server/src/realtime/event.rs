@@ -48,6 +48,7 @@ pub enum Audience {
 pub enum Event {
     ResourceChanged { change: ResourceChange, audience: Audience },
     MembershipsChanged { building_id: Uuid, membership_ids: Vec<Uuid> },
+    VoteProgressed { vote_id: Uuid },
     SessionsEnded { user_id: Uuid },
     PushSent { push_id: i64 },
     MessageSent { message_id: Uuid },

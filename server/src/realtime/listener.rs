@@ -11,7 +11,7 @@ use super::{
     Audience, Event, Resource, ResourceChange, codec, event::CHANNEL,
     subscriptions::revalidate_users,
 };
-use crate::{database, messages, push, state::AppState};
+use crate::{database, messages, push, state::AppState, votes};
 
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 /// How often expired sessions are disconnected and a silently dead connection is detected.
@@ -93,6 +93,7 @@ async fn deliver_event(state: &AppState, event: Event) -> sqlx::Result<()> {
         Event::MembershipsChanged { building_id, membership_ids } => {
             deliver_membership_changes(state, building_id, &membership_ids).await
         }
+        Event::VoteProgressed { vote_id } => votes::emit_progress(state, vote_id).await,
         Event::SessionsEnded { user_id } => revalidate_users(state, &[user_id]).await,
         Event::PushSent { push_id } => push::emit_sent(state, push_id).await,
         Event::MessageSent { message_id } => messages::emit_new_message(state, message_id).await,

@@ -16,3 +16,8 @@ mod notices;
 mod support;
 mod unit_imports;
 mod units;
+mod images;
+mod message_delivery;
+mod messages;
+mod support;
+mod votes;
