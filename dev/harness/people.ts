@@ -131,11 +131,10 @@ export async function approveMembership(
   { manager, buildingId }: Building,
   membershipId: string,
 ): Promise<void> {
-  await manager.api.request(
-    'patch',
-    `/buildings/${buildingId}/memberships/${membershipId}`,
-    { body: { status: 'approved' } },
-  );
+  await manager.api.patch('/buildings/{buildingId}/memberships/{id}', {
+    path: { buildingId, id: membershipId },
+    body: { status: 'approved' },
+  });
 }
 
 /** Returns an approved tenant. */
@@ -162,14 +161,17 @@ export async function addOwner(
 ): Promise<Person> {
   const { api } = building.manager;
   const person = await addMember(building, details);
-  const prefix = `/buildings/${building.buildingId}`;
-  const owner = (await api.request('post', `${prefix}/owners`, {
+  const path = { buildingId: building.buildingId };
+  const owner = await api.post('/buildings/{buildingId}/owners', {
+    path,
     body: { name: person.name, membershipId: person.membershipId },
-  })) as { id: string };
-  const { id } = (await api.request('post', `${prefix}/units`, {
+  });
+  const { id } = await api.post('/buildings/{buildingId}/units', {
+    path,
     body: unit,
-  })) as { id: string };
-  await api.request('put', `${prefix}/units/${id}/ownerships`, {
+  });
+  await api.put('/buildings/{buildingId}/units/{id}/ownerships', {
+    path: { ...path, id },
     body: {
       ownerships: [
         { ownerId: owner.id, share: { numerator: 1, denominator: 1 } },

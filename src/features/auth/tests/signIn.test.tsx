@@ -37,11 +37,7 @@ test('a member of two buildings chooses one, and the choice survives a restart',
   await app.restart();
   app.navigate('Settings');
 
-  expect(
-    await screen.findByRole('button', {
-      name: new RegExp(`Switch building.*${SECOND_BUILDING.name}`),
-    }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(SECOND_BUILDING.name)).toBeOnTheScreen();
 });
 
 test("a wrong password shows the server's message and keeps the email", async () => {

@@ -1,7 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSocketEvent } from '../../../shared/api';
 import { useTranslation } from '../../../shared/i18n';
 import { navigationRef } from '../../../shared/navigation';
 import { useServices, type PushPayload } from '../../../shared/services';
+
+const RESOURCE_BY_PUSH_TYPE = {
+  notice: 'notice',
+  vote: 'vote',
+  message: 'conversation',
+} as const;
 
 function isConversationOnScreen({ type, id }: PushPayload): boolean {
   const route = navigationRef.isReady()
@@ -18,6 +26,19 @@ function isConversationOnScreen({ type, id }: PushPayload): boolean {
 export function usePushDelivery(): void {
   const { t } = useTranslation('push');
   const { push, appState } = useServices();
+  const queryClient = useQueryClient();
+
+  // The screen that a tap opens must refetch, even if the socket missed the change.
+  useEffect(
+    () =>
+      push.onMessage(({ type }) =>
+        queryClient.invalidateQueries({
+          queryKey: [RESOURCE_BY_PUSH_TYPE[type]],
+          refetchType: 'none',
+        }),
+      ),
+    [push, queryClient],
+  );
 
   // An unacknowledged urgent notice or vote goes out by email, so only a push that the user can see is acknowledged.
   async function deliverPush(payload: PushPayload, acknowledge: () => void) {
