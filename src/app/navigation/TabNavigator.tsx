@@ -7,9 +7,14 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MessagesHeaderButton } from '../../features/messages';
+import { useUnreadNoticeCount } from '../../features/notices';
 import { useTranslation } from '../../shared/i18n';
 import type { TabParamList } from '../../shared/navigation';
-import { TabHeaderActionsContext, useTheme } from '../../shared/ui';
+import {
+  formatBadgeCount,
+  TabHeaderActionsContext,
+  useTheme,
+} from '../../shared/ui';
 import { tabScreens } from './tabScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -34,6 +39,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadNoticeCount = useUnreadNoticeCount();
 
   return (
     <TabHeaderActionsContext.Provider value={HEADER_ACTIONS}>
@@ -43,6 +49,12 @@ export function TabNavigator() {
           tabBarInactiveTintColor: colors.mutedForeground,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: LABEL_STYLE,
+          tabBarBadgeStyle: {
+            backgroundColor: colors.destructive,
+            color: colors.destructiveForeground,
+            fontSize: 12,
+            fontWeight: '700',
+          },
           tabBarAllowFontScaling: false,
           tabBarStyle: {
             height: TAB_BAR_HEIGHT + insets.bottom,
@@ -52,6 +64,8 @@ export function TabNavigator() {
       >
         {TABS.map(({ name, labelKey, Glyph }) => {
           const component = tabScreens[name];
+          const label = t(labelKey);
+          const count = name === 'Notices' ? unreadNoticeCount : 0;
           return (
             component && (
               <Tab.Screen
@@ -59,8 +73,10 @@ export function TabNavigator() {
                 name={name}
                 component={component}
                 options={{
-                  title: t(labelKey),
-                  tabBarAccessibilityLabel: t(labelKey),
+                  title: label,
+                  tabBarAccessibilityLabel:
+                    count > 0 ? t('labelWithCount', { label, count }) : label,
+                  tabBarBadge: count > 0 ? formatBadgeCount(count) : undefined,
                   tabBarIcon: ({ color, focused }) => (
                     <Glyph
                       color={color}

@@ -2,9 +2,11 @@ import type { ComponentType } from 'react';
 
 import { CalendarScreen } from '../../features/calendar';
 import { MoreScreen } from '../../features/more';
+import { NoticesScreen } from '../../features/notices';
 import type { TabParamList } from '../../shared/navigation';
 
 export const tabScreens: Partial<Record<keyof TabParamList, ComponentType>> = {
+  Notices: NoticesScreen,
   Calendar: CalendarScreen,
   More: MoreScreen,
 };

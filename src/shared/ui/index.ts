@@ -43,7 +43,7 @@ export {
 } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { EmptyState, type EmptyStateProps } from './states/EmptyState';
-export { ErrorState } from './states/ErrorState';
+export { ErrorState, isNotFoundError } from './states/ErrorState';
 export { QueryView } from './states/QueryView';
 export {
   CardListSkeleton,

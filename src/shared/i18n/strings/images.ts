@@ -7,12 +7,12 @@ export const en = {
   denied: {
     title: 'Photo access is off',
     message:
-      'To attach photos, allow Madang to access them in your phone’s settings.',
+      "To attach photos, allow Madang to access them in your phone's settings.",
     action: 'Open settings',
   },
   errors: {
-    failed: 'Your photos couldn’t be opened. Please try again.',
-    unreadable: 'This file isn’t a photo, or it’s damaged. Choose another one.',
+    failed: "Your photos couldn't be opened. Please try again.",
+    unreadable: "This file isn't a photo, or it's damaged. Choose another one.",
     tooLarge: 'This photo is larger than 10 MB. Choose a smaller one.',
   },
 };
