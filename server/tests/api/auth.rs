@@ -18,8 +18,7 @@ async fn request_reset_code(app: &TestApp, member: &TestClient) -> String {
         .post("/auth/password-reset", json!({ "email": member.email }))
         .await
         .expect_success();
-    let mail = app.smtp.wait_for_mail(&member.email).await;
-    mail.text.lines().find(|line| line.parse::<u32>().is_ok()).unwrap().to_owned()
+    app.smtp.wait_for_mail(&member.email).await.find_code()
 }
 
 async fn confirm_reset(app: &TestApp, member: &TestClient, code: &str) -> TestResponse {

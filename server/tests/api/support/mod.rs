@@ -3,6 +3,7 @@ mod building;
 mod client;
 mod database;
 mod operations;
+mod process;
 mod smtp;
 mod socket;
 
@@ -13,6 +14,7 @@ pub use building::{PASSWORD, TestBuilding};
 pub use client::{TestClient, TestResponse};
 pub use database::TestDatabase;
 pub use operations::{Operation, list_operations};
+pub use process::{ServerProcess, build_command};
 pub use smtp::{ReceivedMail, SmtpServer};
 pub use socket::TestSocket;
 

@@ -23,6 +23,13 @@ pub struct ReceivedMail {
     pub attachments: Vec<(String, Vec<u8>)>,
 }
 
+impl ReceivedMail {
+    /// Returns the line that holds only digits.
+    pub fn find_code(&self) -> String {
+        self.text.lines().find(|line| line.parse::<u32>().is_ok()).expect("mail has no code").into()
+    }
+}
+
 pub struct SmtpServer {
     pub url: String,
     inbox: Arc<Inbox>,
