@@ -17,7 +17,9 @@ CREATE TABLE sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     token_hash bytea NOT NULL UNIQUE,
-    expires_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL DEFAULT now(),
+    last_used_at timestamptz NOT NULL DEFAULT now(),
+    expires_at timestamptz NOT NULL DEFAULT now() + interval '30 days'
 );
 CREATE INDEX ON sessions (user_id);
 

@@ -4,6 +4,7 @@ mod deletion;
 mod joining;
 mod password;
 mod profile;
+mod sessions;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -17,4 +18,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(profile::get_account, profile::update_account, deletion::delete_account))
         .routes(routes!(password::change_password))
         .routes(routes!(joining::join_building))
+        .routes(routes!(sessions::list_sessions, sessions::end_other_sessions))
 }

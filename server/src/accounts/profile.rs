@@ -10,7 +10,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    auth::{MembershipStatus, PersonName, Role, Session, build_unauthenticated_error},
+    auth::{
+        MembershipStatus, PersonName, Role, Session, build_unauthenticated_error,
+        sessions::renew_session,
+    },
     error::ApiResult,
     http::Json,
     language::Language,
@@ -118,12 +121,15 @@ pub(super) async fn load_account(
     Ok(Account { user, memberships })
 }
 
+/// Also renews the session, which otherwise ends after 30 days.
 #[utoipa::path(get, path = "/me", responses((status = OK, body = Account)))]
 pub async fn get_account(
     State(state): State<AppState>,
     session: Session,
 ) -> ApiResult<Json<Account>> {
-    load_account(&mut *state.pool.acquire().await?, session.user_id).await.map(Json)
+    let mut connection = state.pool.acquire().await?;
+    renew_session(&mut connection, session.id).await?;
+    load_account(&mut connection, session.user_id).await.map(Json)
 }
 
 #[derive(Deserialize, ToSchema)]

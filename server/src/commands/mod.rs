@@ -2,6 +2,7 @@
 
 pub mod create_building;
 mod import_units;
+mod end_sessions;
 mod serve;
 
 use serde::Serialize;
@@ -33,6 +34,13 @@ pub enum Command {
         #[command(flatten)]
         arguments: import_units::Arguments,
     },
+    /// Signs one account, or every account, out on all devices.
+    EndSessions {
+        #[command(flatten)]
+        database: DatabaseArguments,
+        #[command(flatten)]
+        arguments: end_sessions::Arguments,
+    },
     /// Prints the OpenAPI document.
     Openapi,
 }
@@ -46,6 +54,9 @@ impl Command {
             }
             Self::ImportUnits { database, arguments } => {
                 import_units::run(&database.connect().await?, arguments).await
+            }
+            Self::EndSessions { database, arguments } => {
+                print_json(end_sessions::run(&database.connect().await?, arguments).await?)
             }
             Self::Openapi => print_json(router::build_openapi()),
         }

@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 pub use acknowledgements::{AcknowledgementBuffer, store_acknowledgements};
 pub use delivery::{PushDelivery, PushSender, deliver, mail_unacknowledged};
-pub use routes::build_router;
+pub use routes::{DevicePlatform, build_router};
 pub use socket_sender::{SocketPushSender, emit_pending, emit_sent};
 
 use crate::{

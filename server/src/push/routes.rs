@@ -20,10 +20,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 
 define_text!(DeviceToken, 1..=512);
 
-#[derive(Clone, Copy, Debug, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "device_platform", rename_all = "lowercase")]
-enum DevicePlatform {
+pub enum DevicePlatform {
     Ios,
     Android,
 }

@@ -129,3 +129,50 @@ async fn no_table_holds_the_email_after_deletion() {
         assert_eq!(row_count, 0, "table {table}");
     }
 }
+
+#[tokio::test]
+async fn ending_other_sessions_leaves_only_the_current_one() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+    let other_device = building.create_session(&building.manager).await;
+
+    building
+        .manager
+        .send_json(Method::DELETE, "/me/sessions", json!({ "password": PASSWORD }))
+        .await
+        .expect_success();
+
+    other_device.get("/me").await.expect_error(401, "unauthenticated");
+    let sessions = building.manager.get("/me/sessions").await.expect_success();
+    assert_eq!(sessions["items"].as_array().unwrap().len(), 1);
+    assert_eq!(sessions["items"][0]["isCurrent"], true);
+}
+
+#[tokio::test]
+async fn a_session_past_the_limit_ends_the_least_recently_used_one() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+
+    for _ in 0..20 {
+        building.create_session(&building.manager).await;
+    }
+
+    building.manager.get("/me").await.expect_error(401, "unauthenticated");
+    assert_eq!(app.count_rows("SELECT count(*) FROM sessions").await, 20);
+}
+
+#[tokio::test]
+async fn use_extends_a_session_up_to_its_maximum_lifetime() {
+    let app = TestApp::start().await;
+    let manager = app.create_building().await.manager;
+    app.execute_sql(
+        "UPDATE sessions SET created_at = now() - interval '170 days',
+             last_used_at = now() - interval '29 days', expires_at = now() + interval '1 day'",
+    )
+    .await;
+
+    manager.get("/me").await.expect_success();
+
+    let query = "SELECT count(*) FROM sessions WHERE expires_at = created_at + interval '180 days'";
+    assert_eq!(app.count_rows(query).await, 1);
+}

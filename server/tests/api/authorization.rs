@@ -30,6 +30,8 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     ("delete_account", SignedIn),
     ("change_password", SignedIn),
     ("join_building", SignedIn),
+    ("list_sessions", SignedIn),
+    ("end_other_sessions", SignedIn),
     ("register_device", SignedIn),
     ("get_push_target", SignedIn),
     // Administration and register

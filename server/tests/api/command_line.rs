@@ -172,3 +172,18 @@ async fn logs_hold_no_token_password_reset_code_or_message_body() {
         assert!(!log.contains(secret), "the log holds {secret}");
     }
 }
+
+#[tokio::test]
+async fn end_sessions_signs_out_only_the_named_account() {
+    let installation = Installation::create().await;
+    let server = installation.start_server(&[]).await;
+    let building = installation.create_building(&server).await;
+    let tenant = building.add_tenant("Tenant").await;
+
+    let mut command =
+        build_command("end-sessions", &[("DATABASE_URL", &installation.database.url)]);
+    command.args(["--email", &tenant.email]).output().await.unwrap();
+
+    tenant.get("/me").await.expect_error(401, "unauthenticated");
+    building.manager.get("/me").await.expect_success();
+}
