@@ -1,8 +1,8 @@
 //! The command line.
 
 pub mod create_building;
-mod import_units;
 mod end_sessions;
+mod import_units;
 mod serve;
 
 use serde::Serialize;
