@@ -87,6 +87,18 @@ export const messagesScreens: ScreenSpec[] = [
     },
   },
   {
+    name: 'outbox',
+    user: 'tenant',
+    route: createThreadRoute('owner'),
+    async interact(phone, pickText) {
+      await phone.waitForText('Got everything.');
+      await phone.setOnline(false);
+      await sendMessage(phone, pickText);
+      await phone.navigate('Outbox');
+    },
+  },
+  { name: 'outbox-empty', user: 'tenant', route: ['Outbox'] },
+  {
     name: 'conversation-blocked',
     user: 'tenant5',
     async route(context) {

@@ -22,6 +22,8 @@ export const conversationKeys = {
   /** Matches every query that a new message or a read marker changes, except the threads. */
   summaries: (buildingId: string, ...rest: string[]) =>
     queryKeys.conversation(buildingId, 'summary', ...rest),
+  draft: (buildingId: string, conversationId: string) =>
+    queryKeys.conversation(buildingId, 'draft', conversationId),
   thread: (buildingId: string, conversationId: string) =>
     queryKeys.conversation(buildingId, 'thread', conversationId),
 };

@@ -52,6 +52,7 @@ export type RootStackParamList = {
   // Messages
   Conversations: undefined;
   Conversation: { conversationId: string } | { userId: string };
+  Outbox: undefined;
 
   // Assistant
   Assistant: { question?: string } | undefined;

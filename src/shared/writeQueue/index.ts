@@ -5,6 +5,7 @@ export {
   useQueuedItem,
   useQueuedItems,
   useQueuedWrites,
+  useUnsentWrites,
 } from './useQueuedItems';
 export {
   useClearAccountData,

@@ -9,6 +9,16 @@ import {
 import type { QueuedWrite, WriteKind } from './types';
 import { useWriteStore } from './WriteQueueProvider';
 
+/** Returns the account's pending and failed writes, of every building, oldest first. */
+export function useUnsentWrites(): QueuedWrite[] {
+  const store = useWriteStore();
+  const writes = useSyncExternalStore(store.subscribe, store.getWrites);
+  return useMemo(
+    () => writes.filter(write => write.status !== 'sent'),
+    [writes],
+  );
+}
+
 /** Returns the current building's queued writes of one kind, oldest first. */
 export function useQueuedWrites(kind: WriteKind): QueuedWrite[] {
   const store = useWriteStore();

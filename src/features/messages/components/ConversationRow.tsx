@@ -8,6 +8,7 @@ import { useTranslation } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session';
 import { Avatar, Badge, CountBadge, Text } from '../../../shared/ui';
 import type { Queued } from '../../../shared/writeQueue';
+import { usePeerLabels } from '../hooks/usePeerLabels';
 import type { Conversation, Message } from '../types';
 
 interface ConversationRowProps {
@@ -35,12 +36,12 @@ export function ConversationRow({
   conversation,
   queuedMessages,
 }: ConversationRowProps) {
-  const { t } = useTranslation(['messages', 'common']);
+  const { t } = useTranslation('messages');
   const format = useFormat();
   const navigation = useNavigation();
   const userId = useSession().user.id;
-  const { id, peer, unreadCount } = conversation;
-  const name = peer.name ?? t('common:deletedUser');
+  const { id, unreadCount } = conversation;
+  const { name, affiliation } = usePeerLabels(conversation);
   const message = queuedMessages[0] ?? conversation.lastMessage;
   const isUnread = unreadCount > 0;
 
@@ -57,8 +58,8 @@ export function ConversationRow({
         <View className="flex-row items-baseline gap-2">
           <Text variant="heading" numberOfLines={1} className="flex-1">
             {name}
-            {peer.companyName ? (
-              <Text variant="secondary">{`  ${peer.companyName}`}</Text>
+            {affiliation ? (
+              <Text variant="secondary">{`  ${affiliation}`}</Text>
             ) : null}
           </Text>
           {message && (

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { View, type FlatList } from 'react-native';
 import { TEXT_LIMITS } from '../../../shared/api';
 import { useTranslation } from '../../../shared/i18n';
+import { useDraft } from '../../../shared/offline';
 import {
   Avatar,
   Button,
@@ -13,7 +14,9 @@ import {
   useToast,
 } from '../../../shared/ui';
 import { useConversationActions } from '../hooks/useConversationActions';
+import { usePeerLabels } from '../hooks/usePeerLabels';
 import { useThread } from '../hooks/useThread';
+import { conversationKeys } from '../queries';
 import type { ThreadRow } from '../threadRows';
 import type { Conversation } from '../types';
 import { MessageList } from './MessageList';
@@ -56,7 +59,10 @@ export function ConversationView({
   const toast = useToast();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const { peer, isBlocked } = conversation;
-  const name = peer.name ?? t('common:deletedUser');
+  const { name, affiliation } = usePeerLabels(conversation);
+  const draft = useDraft(
+    conversationKeys.draft(conversation.buildingId, conversation.id),
+  );
   const thread = useThread(conversation);
   const actions = useConversationActions(conversation, name);
   const canSend = peer.isMember && !isBlocked;
@@ -73,14 +79,7 @@ export function ConversationView({
 
   return (
     <Screen
-      titleSlot={
-        <PeerHeading
-          name={name}
-          detail={
-            peer.companyName ?? (peer.role && t(`common:roles.${peer.role}`))
-          }
-        />
-      }
+      titleSlot={<PeerHeading name={name} detail={affiliation} />}
       actions={
         peer.isMember && (
           <IconButton
@@ -93,6 +92,7 @@ export function ConversationView({
       composer={
         canSend && (
           <Composer
+            {...draft}
             placeholder={t('thread.placeholder')}
             characterLimit={TEXT_LIMITS.MessageBody.maxLength}
             onSend={sendMessage}

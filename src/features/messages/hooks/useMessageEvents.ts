@@ -17,16 +17,12 @@ export function useMessageEvents(): void {
   useSocketEvent('message:new', message => {
     const { buildingId, conversationId, sequence } = message;
     const threadKey = conversationKeys.thread(buildingId, conversationId);
-    const thread = queryClient.getQueryState<Message[]>(threadKey);
-    const isCurrent = thread?.fetchStatus === 'idle' && !thread.isInvalidated;
-    if (
-      isCurrent &&
-      thread.data &&
-      sequence === getNewestSequence(thread.data) + 1
-    ) {
-      queryClient.setQueryData(threadKey, [message, ...thread.data]);
-    } else {
+    const messages = queryClient.getQueryData<Message[]>(threadKey);
+    const nextSequence = getNewestSequence(messages) + 1;
+    if (!messages || sequence > nextSequence) {
       void refetch(threadKey);
+    } else if (sequence === nextSequence) {
+      queryClient.setQueryData(threadKey, [message, ...messages]);
     }
     void refetch(conversationKeys.summaries(buildingId));
   });

@@ -83,6 +83,18 @@ describe('sending', () => {
     await waitForStoredBodies(['From the basement']);
   });
 
+  it('keeps a draft through a restart', async () => {
+    const app = await openThread();
+    await fillField('Write a message', 'Half a sentence');
+
+    await app.restart();
+    app.navigate('Conversation', { conversationId: conversation.id });
+
+    expect(await screen.findByLabelText('Write a message')).toHaveDisplayValue(
+      'Half a sentence',
+    );
+  });
+
   it('shows "Read" under the last message that the peer has read', async () => {
     await openThread();
     await composeMessage('First');

@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const en = {
   title: 'Messages',
+  office: 'Management office',
   list: {
     new: 'New message',
     emptyTitle: 'No messages yet',
@@ -40,6 +41,7 @@ export const en = {
 
 export const ko: Translation<typeof en> = {
   title: '메시지',
+  office: '관리사무소',
   list: {
     new: '새 메시지',
     emptyTitle: '아직 메시지가 없습니다',
@@ -71,6 +73,6 @@ export const ko: Translation<typeof en> = {
     confirmMessage: '차단을 해제할 때까지 서로 메시지를 보낼 수 없습니다.',
     blocked: '{{name}}님을 차단했습니다',
     unblocked: '{{name}}님의 차단을 해제했습니다',
-    notice: '{{name}}님을 차단했습니다. 서로 메시지를 보낼 수 없습니다.',
+    notice: '{{name}}님을 차단했습니다.\n서로 메시지를 보낼 수 없습니다.',
   },
 };

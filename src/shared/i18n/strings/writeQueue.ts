@@ -8,6 +8,24 @@ export const en = {
     update: 'Changes not saved',
     delete: 'Not deleted',
   },
+  outbox: {
+    title: 'Outbox',
+    pendingCount_one: '{{count}} item is waiting to send',
+    pendingCount_other: '{{count}} items are waiting to send',
+    failedCount_one: "{{count}} item couldn't be sent",
+    failedCount_other: "{{count}} items couldn't be sent",
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
+    emptyTitle: 'Everything is sent',
+    emptyMessage: 'What you write offline waits here until you reconnect.',
+    kinds: {
+      calendarEvent: 'Event',
+      comment: 'Comment',
+      message: 'Message',
+      post: 'Post',
+    },
+    operations: { update: 'Edit', delete: 'Deletion' },
+  },
   signOut: {
     title: 'Sign out without sending?',
     message_one:
@@ -25,6 +43,22 @@ export const ko: Translation<typeof en> = {
     create: '보내지 못했습니다',
     update: '수정 내용을 저장하지 못했습니다',
     delete: '삭제하지 못했습니다',
+  },
+  outbox: {
+    title: '전송 대기함',
+    pendingCount_other: '{{count}}개 항목이 전송을 기다리고 있습니다',
+    failedCount_other: '{{count}}개 항목을 보내지 못했습니다',
+    photoCount_other: '사진 {{count}}장',
+    emptyTitle: '모두 전송했습니다',
+    emptyMessage:
+      '오프라인에서 작성한 내용은 다시 연결될 때까지 여기에 보관됩니다.',
+    kinds: {
+      calendarEvent: '일정',
+      comment: '댓글',
+      message: '메시지',
+      post: '게시글',
+    },
+    operations: { update: '수정', delete: '삭제' },
   },
   signOut: {
     title: '보내지 않고 로그아웃할까요?',

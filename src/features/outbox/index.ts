@@ -1,0 +1,2 @@
+export { OutboxLink } from './components/OutboxLink';
+export { OutboxScreen } from './screens/OutboxScreen';
