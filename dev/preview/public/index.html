@@ -29,6 +29,32 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone's system font, in place of react-native-web's Arial fallback. */
+      body :is(div, span, input, textarea, button, a, h1, h2) {
+        font-family:
+          -apple-system, BlinkMacSystemFont, Inter, Roboto, 'Noto Sans CJK KR',
+          sans-serif !important;
+        letter-spacing: -0.011em;
+        word-break: keep-all;
+      }
+      /* A phone's switch, in place of react-native-web's thin track and teal thumb. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 100% !important;
+        border-radius: 14px !important;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        width: 24px !important;
+        height: 24px !important;
+        background: white !important;
+        margin-left: 2px !important;
+      }
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        margin-left: -26px !important;
+      }
       button.notification {
         position: fixed;
         inset: 8px 8px auto;
