@@ -24,6 +24,7 @@ export interface ServerEvents {
   'message:new': (message: Schemas['Message']) => void;
   'read:update': (update: ReadUpdate) => void;
   'resource:changed': (change: ResourceChange) => void;
+  'vote:progress': (progress: Schemas['VoteProgress']) => void;
   /** The server may have missed events, so the client refetches everything. */
   resync: () => void;
   'push:new': (payload: PushPayload, acknowledge: () => void) => void;

@@ -40,6 +40,7 @@ export type RootStackParamList = {
   VoteDetail: { voteId: string };
   VoteForm: { voteId?: string };
   VoteElectorate: { voteId: string };
+  RecordBallot: { voteId: string; ownerId: string; ownerName: string };
 
   // Board
   PostDetail: { postId: string };
