@@ -10,6 +10,7 @@ pub mod config;
 pub mod database;
 pub mod error;
 pub mod health;
+pub mod home;
 pub mod http;
 pub mod images;
 pub mod jobs;

@@ -25,6 +25,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::calendar::build_router())
         .merge(crate::buildings::build_router())
         .merge(crate::health::build_router())
+        .merge(crate::home::build_router())
         .merge(crate::messages::build_router())
         .merge(crate::images::build_router())
         .merge(crate::memberships::build_router())

@@ -86,6 +86,7 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     ("get_calendar_event", Member),
     ("update_calendar_event", Member),
     ("delete_calendar_event", Member),
+    ("get_home", Member),
     // Board, directory and marketplace
     // Messages
     ("list_conversations", Member),

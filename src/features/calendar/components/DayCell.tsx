@@ -64,11 +64,11 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => grid.onSelectDate(date)}
-      className="h-12 w-full items-center gap-0.5 pt-0.5 active:opacity-60"
+      className="h-12 w-full items-center gap-px pt-1 active:opacity-60"
     >
       <View
         className={cn(
-          'h-9 w-9 items-center justify-center rounded-full border',
+          'h-8 w-8 items-center justify-center rounded-full border',
           isSelected || isToday ? 'border-primary' : 'border-transparent',
           isSelected ? 'bg-primary' : 'bg-transparent',
         )}
@@ -87,7 +87,7 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
           <View
             key={source}
             className={cn(
-              'h-1.5 w-1.5 rounded-full',
+              'h-[5px] w-[5px] rounded-full',
               SOURCE_COLOR_CLASSES[source],
             )}
           />

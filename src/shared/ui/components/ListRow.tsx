@@ -60,7 +60,7 @@ export function ListRow({
         </Text>
       ) : null}
       <CountBadge count={badgeCount} />
-      {trailing}
+      {trailing ? <View>{trailing}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </View>
   );

@@ -58,7 +58,7 @@ export function DateTimeField({
     <FieldFrame {...fieldProps}>
       <View className="flex-row items-center gap-2">
         <FieldButton
-          className="grow-[3] shrink"
+          className="flex-[4]"
           label={t('fields.date', { label })}
           text={value ? format.shortDate(value) : t('fields.chooseDate')}
           isPlaceholder={!value}
@@ -68,7 +68,7 @@ export function DateTimeField({
         />
         {value && mode === 'datetime' && (
           <FieldButton
-            className="shrink grow"
+            className="flex-[3]"
             label={t('fields.time', { label })}
             text={format.time(value)}
             hasError={hasError}

@@ -53,7 +53,7 @@ export function RadioCard({
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
-      {trailing}
+      {trailing ? <View>{trailing}</View> : null}
     </Pressable>
   );
 }
