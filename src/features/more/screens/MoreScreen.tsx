@@ -19,6 +19,7 @@ import {
   ScreenScroll,
   Text,
 } from '../../../shared/ui';
+import { OutboxLink } from '../../outbox';
 
 export function MoreScreen() {
   const { t } = useTranslation(['more', 'common']);
@@ -39,6 +40,7 @@ export function MoreScreen() {
             <Badge tone="info" label={t(`common:roles.${building.role}`)} />
           </View>
         </Card>
+        <OutboxLink />
         <RowGroup title={t('buildingSection')}>
           <ListRow
             icon={Vote}

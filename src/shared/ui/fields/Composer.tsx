@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
 import { countCharacters } from '../../format';
@@ -17,6 +17,8 @@ interface ComposerProps {
   sendLabel?: string;
   isDisabled?: boolean;
   initialText?: string;
+  /** Also reports the clear on send and the restore after a failure. */
+  onChangeText?: (text: string) => void;
 }
 
 /** Owns its text, so that a keystroke does not re-render the list above it. */
@@ -27,22 +29,31 @@ export function Composer({
   sendLabel,
   isDisabled = false,
   initialText = '',
+  onChangeText,
 }: ComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState(initialText);
+  const latestTextRef = useRef(initialText);
   const trimmedText = text.trim();
   const canSend =
     !isDisabled &&
     trimmedText !== '' &&
     countCharacters(trimmedText) <= characterLimit;
 
+  function updateText(nextText: string) {
+    latestTextRef.current = nextText;
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
+
   async function sendText() {
-    setText('');
+    updateText('');
     try {
       await onSend(trimmedText);
     } catch {
-      setText(newerText =>
+      const newerText = latestTextRef.current;
+      updateText(
         newerText === '' ? trimmedText : `${trimmedText}\n${newerText}`,
       );
     }
@@ -57,7 +68,7 @@ export function Composer({
           placeholder={placeholder}
           placeholderTextColor={colors.mutedForeground}
           value={text}
-          onChangeText={setText}
+          onChangeText={updateText}
           maxFontSizeMultiplier={2}
           className="max-h-32 py-2.5 text-[16px] text-foreground"
         />
