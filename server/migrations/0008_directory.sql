@@ -12,7 +12,7 @@ CREATE TABLE companies (
     created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (building_id, id)
 );
-CREATE INDEX ON companies (building_id, name, id);
+CREATE INDEX ON companies (building_id, lower(name), id);
 CREATE INDEX ON companies USING gin (search_vector);
 
 ALTER TABLE memberships ADD CONSTRAINT memberships_company_fkey
@@ -33,7 +33,8 @@ CREATE TABLE listings (
     status content_status NOT NULL DEFAULT 'visible',
     search_vector tsvector NOT NULL DEFAULT '',
     created_at timestamptz NOT NULL DEFAULT now(),
-    FOREIGN KEY (building_id, company_id) REFERENCES companies (building_id, id) ON DELETE CASCADE
+    CONSTRAINT listings_company_fkey
+        FOREIGN KEY (building_id, company_id) REFERENCES companies (building_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON listings (building_id, created_at, id);
 CREATE INDEX ON listings (company_id);

@@ -26,4 +26,6 @@ CREATE TABLE comments (
     FOREIGN KEY (building_id, post_id) REFERENCES posts (building_id, id)
 );
 CREATE INDEX ON comments (post_id, created_at, id);
+-- Counts a post's comments without reading their rows.
+CREATE INDEX ON comments (post_id) WHERE status = 'visible';
 CREATE INDEX ON comments (author_id);

@@ -7,4 +7,4 @@ pub mod openapi;
 mod pagination;
 
 pub use extract::{Json, PathId, Query, build_too_large_error, parse_value, read_path_id};
-pub use pagination::{Page, PageRequest};
+pub use pagination::{CountedPage, Page, PageRequest};

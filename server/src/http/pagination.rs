@@ -19,7 +19,22 @@ pub struct Page<T> {
     pub next_cursor: Option<String>,
 }
 
+/// A page of a list that also reports its size.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CountedPage<T> {
+    pub items: Vec<T>,
+    #[schema(required)]
+    pub next_cursor: Option<String>,
+    /// The number of items on all pages.
+    pub total_count: i64,
+}
+
 impl<T> Page<T> {
+    pub fn with_total_count(self, total_count: i64) -> CountedPage<T> {
+        CountedPage { items: self.items, next_cursor: self.next_cursor, total_count }
+    }
+
     pub fn map<U>(self, convert: impl FnMut(T) -> U) -> Page<U> {
         Page { items: self.items.into_iter().map(convert).collect(), next_cursor: self.next_cursor }
     }

@@ -1,0 +1,17 @@
+SELECT
+    comments.id,
+    comments.post_id,
+    comments.author_id,
+    users.name AS "author_name?",
+    companies.name AS "author_company_name?",
+    coalesce(memberships.role = 'manager', false) AS "is_author_manager!",
+    comments.body,
+    comments.status AS "status: ContentStatus",
+    comments.created_at,
+    comments.edited_at
+FROM comments
+LEFT JOIN users ON users.id = comments.author_id
+LEFT JOIN memberships ON memberships.user_id = comments.author_id
+    AND memberships.building_id = $1 AND memberships.status = 'approved'
+LEFT JOIN companies ON companies.id = memberships.company_id
+WHERE comments.building_id = $1 AND comments.id = $2

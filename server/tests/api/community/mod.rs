@@ -1,0 +1,9 @@
+//! The board, the directory, the marketplace and their moderation.
+
+mod comments;
+mod directory;
+mod fixtures;
+mod isolation;
+mod listings;
+mod moderation;
+mod posts;
