@@ -1,4 +1,4 @@
-import type { ScreenSpec } from './types';
+import { DETAIL_STATES, type ScreenSpec } from './types';
 
 export const settingsScreens: ScreenSpec[] = [
   { name: 'settings', user: 'owner', route: ['Settings'], states: ['offline'] },
@@ -23,5 +23,12 @@ export const settingsScreens: ScreenSpec[] = [
   },
   { name: 'profile', user: 'tenant', route: ['EditProfile'] },
   { name: 'change-password', user: 'tenant', route: ['ChangePassword'] },
+  {
+    name: 'devices',
+    user: 'tenant',
+    route: ['SignedInDevices'],
+    states: DETAIL_STATES,
+  },
+  { name: 'sign-out-devices', user: 'tenant', route: ['SignOutOtherDevices'] },
   { name: 'delete-account', user: 'owner', route: ['DeleteAccount'] },
 ];

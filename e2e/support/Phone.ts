@@ -96,8 +96,20 @@ export class Phone {
     return new Phone(await context.newPage());
   }
 
-  /** Starts the app cold. Storage and the device state survive. */
-  async launch(): Promise<void> {
+  /** Starts the app cold. Storage and the device state survive; `deviceChanges` happen while the app is closed. */
+  async launch(deviceChanges?: Partial<DeviceState>): Promise<void> {
+    if (deviceChanges) {
+      const deviceJson = JSON.stringify({
+        ...(await this.getDeviceState()),
+        ...deviceChanges,
+      });
+      // Any same-origin document without the app gives access to its storage.
+      await this.page.goto('/preview/styles.css');
+      await this.page.evaluate(
+        ({ key, value }) => localStorage.setItem(key, value),
+        { key: DEVICE_STORAGE_KEY, value: deviceJson },
+      );
+    }
     await this.page.goto('/');
     await this.page
       .waitForFunction(() => window.preview?.isNavigationReady())

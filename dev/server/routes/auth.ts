@@ -1,6 +1,7 @@
+import type { Schemas } from '../../../src/shared/api/types';
 import { BUILDING, buildMembership, PASSWORD } from '../AccountStore';
 import type { ServerContext } from '../context';
-import { createError } from '../responses';
+import { createError, toPage } from '../responses';
 
 export const JOIN_CODE = 'GASAN234';
 export const RESET_CODE = '12345678';
@@ -19,7 +20,11 @@ function checkField(fieldName: string, isValid: boolean): void {
 }
 
 export function registerAuthRoutes({ router, accounts }: ServerContext) {
-  const state = { password: PASSWORD, pushTargetBuildingId: BUILDING.id };
+  const state = {
+    password: PASSWORD,
+    pushTargetBuildingId: BUILDING.id,
+    sessions: [] as Schemas['ActiveSession'][],
+  };
 
   router.handle(
     'post',
@@ -64,6 +69,12 @@ export function registerAuthRoutes({ router, accounts }: ServerContext) {
       buildMembership({ status: 'pending', building: SECOND_BUILDING }),
     );
     return account;
+  });
+
+  router.handle('get', '/me/sessions', () => toPage(state.sessions));
+  router.handle('delete', '/me/sessions', ({ body }) => {
+    checkField('password', body.password === state.password);
+    state.sessions = state.sessions.filter(({ isCurrent }) => isCurrent);
   });
 
   router.handle('post', '/devices', () => undefined);

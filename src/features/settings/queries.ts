@@ -1,7 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi, type ApiBody } from '../../shared/api';
 import { ACCOUNT_QUERY_KEY, useSession } from '../../shared/session';
 import { useClearAccountData } from '../../shared/writeQueue';
+
+const SESSIONS_QUERY_KEY = ['sessions'];
 
 export function useUpdateAccount() {
   const api = useApi();
@@ -18,6 +20,24 @@ export function useChangePassword() {
   const api = useApi();
   return (body: ApiBody<'put', '/me/password'>) =>
     api.put('/me/password', { body });
+}
+
+export function useActiveSessions() {
+  const api = useApi();
+  return useQuery({
+    queryKey: SESSIONS_QUERY_KEY,
+    queryFn: ({ signal }) => api.get('/me/sessions', { signal }),
+    staleTime: 0,
+  });
+}
+
+export function useEndOtherSessions() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return async (body: ApiBody<'delete', '/me/sessions'>) => {
+    await api.delete('/me/sessions', { body });
+    await queryClient.invalidateQueries({ queryKey: SESSIONS_QUERY_KEY });
+  };
 }
 
 export function useDeleteAccount() {

@@ -27,6 +27,8 @@ export type RootStackParamList = {
   Settings: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;
+  SignedInDevices: undefined;
+  SignOutOtherDevices: undefined;
   JoinBuilding: undefined;
   DeleteAccount: undefined;
 

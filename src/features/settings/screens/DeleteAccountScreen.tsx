@@ -73,7 +73,7 @@ export function DeleteAccountScreen() {
         control={form.control}
         name="password"
         label={t('auth:fields.password')}
-        hint={t('deleteAccount.passwordHint')}
+        hint={t('passwordHint')}
       />
     </FormScreen>
   );

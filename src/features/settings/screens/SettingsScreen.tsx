@@ -1,6 +1,7 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useServices } from '../../../shared/services';
@@ -42,6 +43,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             tone="neutral"
             title={t('changePassword.title')}
             onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            icon={Smartphone}
+            tone="neutral"
+            title={t('devices.title')}
+            onPress={() => navigation.navigate('SignedInDevices')}
           />
         </RowGroup>
         <DisplaySettings />

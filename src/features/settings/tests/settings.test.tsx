@@ -154,6 +154,26 @@ describe('changing the password', () => {
   });
 });
 
+test('signing out the other devices removes them from the list', async () => {
+  const timestamps = {
+    createdAt: '2027-01-04T00:00:00Z',
+    lastUsedAt: '2027-01-05T00:00:00Z',
+  };
+  server.auth.sessions = [
+    { id: 'current', platform: 'ios', isCurrent: true, ...timestamps },
+    { id: 'other', platform: 'android', isCurrent: false, ...timestamps },
+  ];
+  await renderApp({ route: ['SignedInDevices'] });
+  await screen.findByText('Android device');
+
+  await pressButton('Sign out other devices');
+  await fillField('Password', PASSWORD);
+  await pressButton('Sign them out');
+
+  expect(await screen.findByText('This device')).toBeOnTheScreen();
+  expect(screen.queryByText('Android device')).not.toBeOnTheScreen();
+});
+
 test('signing out ends the session and leaves nothing of the account', async () => {
   const { device, services } = await renderApp({
     route: ['Settings'],

@@ -5,6 +5,7 @@ export const en = {
   security: 'Security',
   building: 'Building',
   version: 'Madang {{version}}',
+  passwordHint: "Enter your password to confirm it's you.",
   profile: {
     title: 'Profile',
     nameHint: 'Members of your buildings see this name.',
@@ -40,6 +41,24 @@ export const en = {
     action: 'Save password',
     saved: 'Password changed',
   },
+  devices: {
+    title: 'Signed-in devices',
+    platforms: {
+      ios: 'iPhone or iPad',
+      android: 'Android device',
+      unknown: 'Other device',
+    },
+    current: 'This device',
+    signedIn: 'Signed in {{date}}',
+    lastUsed: 'Last used {{date}}',
+    footer:
+      "If you don't recognize a device, sign it out and change your password.",
+    signOutOthers: 'Sign out other devices',
+    signOutMessage:
+      "You'll stay signed in here. Your other devices will ask for your password.",
+    signOutAction: 'Sign them out',
+    signedOut: 'Your other devices were signed out',
+  },
   deleteAccount: {
     deleted: {
       title: 'Deleted for good',
@@ -57,7 +76,6 @@ export const en = {
         'The owner register and ballots in legal resolutions, which are named records.',
     },
     deleteContent: 'Also delete my posts, comments and photos',
-    passwordHint: "Enter your password to confirm it's you.",
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: "This can't be undone.",
@@ -69,6 +87,7 @@ export const ko: Translation<typeof en> = {
   security: '보안',
   building: '건물',
   version: '마당 {{version}}',
+  passwordHint: '본인 확인을 위해 비밀번호를 입력해 주세요.',
   profile: {
     title: '내 정보',
     nameHint: '같은 건물의 회원에게 표시되는 이름입니다.',
@@ -102,6 +121,22 @@ export const ko: Translation<typeof en> = {
     action: '변경하기',
     saved: '비밀번호를 변경했습니다',
   },
+  devices: {
+    title: '로그인된 기기',
+    platforms: {
+      ios: 'iPhone 또는 iPad',
+      android: 'Android 기기',
+      unknown: '기타 기기',
+    },
+    current: '현재 기기',
+    signedIn: '로그인: {{date}}',
+    lastUsed: '최근 사용: {{date}}',
+    footer: '모르는 기기가 있다면 로그아웃한 뒤 비밀번호를 변경해 주세요.',
+    signOutOthers: '다른 기기에서 로그아웃',
+    signOutMessage: '이 기기를 제외한 모든 기기에서 로그아웃됩니다.',
+    signOutAction: '모두 로그아웃',
+    signedOut: '다른 기기에서 로그아웃했습니다',
+  },
   deleteAccount: {
     deleted: {
       title: '삭제되는 정보',
@@ -117,7 +152,6 @@ export const ko: Translation<typeof en> = {
       message: '구분소유자 명부와 법정 결의의 기명 투표 기록',
     },
     deleteContent: '내 게시글, 댓글, 사진도 함께 삭제',
-    passwordHint: '본인 확인을 위해 비밀번호를 입력해 주세요.',
     action: '탈퇴하기',
     confirmTitle: '정말 탈퇴하시겠습니까?',
     confirmMessage: '탈퇴한 계정은 되돌릴 수 없습니다.',
