@@ -89,7 +89,14 @@ module.exports = {
     ],
     'react-hooks/exhaustive-deps': 'error',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
-    'no-void': ['error', { allowAsStatement: true }],
+    // React Navigation is typed through a global namespace and an empty interface.
+    '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+    '@typescript-eslint/no-empty-object-type': [
+      'error',
+      { allowInterfaces: 'with-single-extends' },
+    ],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     'max-lines': ['error', 400],
   },
   overrides: [

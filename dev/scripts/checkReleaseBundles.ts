@@ -26,6 +26,7 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${BUNDLE_DIRECTORY}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },

@@ -14,6 +14,7 @@ import { setEnvironment } from './environment';
 const BACKEND_NAME = 'e2e';
 
 declare global {
+  // eslint-disable-next-line no-var -- only `var` declares a property of globalThis
   var stopE2eEnvironment: () => Promise<void>;
 }
 
