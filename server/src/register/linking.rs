@@ -167,8 +167,19 @@ pub async fn merge_owners(
         ));
     }
 
+    refuse_open_vote(connection, source_ids).await?;
+
     sqlx::query!(
-        "WITH moved_ownerships AS (UPDATE ownerships SET owner_id = $1 WHERE owner_id = ANY($2))
+        "WITH moved_ownerships AS (
+             UPDATE ownerships SET owner_id = $1 WHERE owner_id = ANY($2)
+         ), draft_exclusions AS (
+             DELETE FROM vote_exclusions USING votes
+             WHERE owner_id = ANY($2) AND votes.id = vote_id AND status = 'draft'
+             RETURNING votes.building_id, vote_id, reason
+         ), moved_exclusions AS (
+             INSERT INTO vote_exclusions (building_id, vote_id, owner_id, reason)
+             SELECT building_id, vote_id, $1, reason FROM draft_exclusions ON CONFLICT DO NOTHING
+         )
          UPDATE units SET representative_owner_id = $1 WHERE representative_owner_id = ANY($2)",
         target_id,
         source_ids,
@@ -189,6 +200,29 @@ pub async fn merge_owners(
     Ok(reconcile_owners(connection, manager.building_id, &ids).await?)
 }
 
+/// An open vote counts each record apart, so a merged record's area could no longer be voted.
+async fn refuse_open_vote(connection: &mut PgConnection, owner_ids: &[Uuid]) -> ApiResult<()> {
+    let title = sqlx::query_scalar!(
+        "SELECT title FROM electors JOIN votes ON votes.id = vote_id
+         WHERE owner_id = ANY($1) AND status = 'open' LIMIT 1",
+        owner_ids,
+    )
+    .fetch_optional(connection)
+    .await?;
+    match title {
+        Some(title) => Err(ApiError::conflict(
+            "owner_in_open_vote",
+            format!(
+                "The open vote “{title}” counts these records separately. Merge them after it closes. You can link one record now."
+            ),
+            format!(
+                "진행 중인 ‘{title}’ 투표에서 각각 별도의 소유자로 계산됩니다. 투표가 끝난 뒤 합쳐 주세요. 지금은 하나만 연결할 수 있습니다."
+            ),
+        )),
+        None => Ok(()),
+    }
+}
+
 /// Call it after the units of `owner_ids` change. Updates the linked members' roles, and deletes the
 /// records that have no unit, no account and no part in a vote.
 pub async fn reconcile_owners(
@@ -198,7 +232,9 @@ pub async fn reconcile_owners(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM owners WHERE id = ANY($1) AND membership_id IS NULL
-             AND NOT EXISTS (SELECT FROM ownerships WHERE owner_id = owners.id)",
+             AND NOT EXISTS (SELECT FROM ownerships WHERE owner_id = owners.id)
+             AND NOT EXISTS (SELECT FROM electors WHERE owner_id = owners.id)
+             AND NOT EXISTS (SELECT FROM vote_exclusions WHERE owner_id = owners.id)",
         owner_ids,
     )
     .execute(&mut *connection)

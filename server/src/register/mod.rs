@@ -34,7 +34,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(import::build_router())
 }
 
-/// Tells every member, because the total area is part of each owner's voting power.
+/// Tells the managers. A member whose role changes gets a membership event.
 async fn publish_register_change(
     connection: &mut PgConnection,
     building_id: Uuid,
@@ -44,7 +44,7 @@ async fn publish_register_change(
         building_id,
         Resource::Unit,
         building_id,
-        Audience::Members,
+        Audience::Managers,
     )
     .await
 }

@@ -190,3 +190,46 @@ async fn duplicate_name_filter_lists_only_shared_names() {
         ["Kim", "Kim"]
     );
 }
+
+async fn open_vote(manager: &TestClient) -> String {
+    let request = json!({
+        "title": "Repaint the lobby",
+        "description": "",
+        "options": [{ "label": "Yes" }, { "label": "No" }],
+        "deadline": chrono::Utc::now() + chrono::TimeDelta::days(7),
+        "thresholdPct": 50,
+        "showLiveTally": false,
+        "status": "open",
+    });
+    format!("B/votes/{}", manager.post("B/votes", request).await.expect_id())
+}
+
+#[tokio::test]
+async fn records_of_an_open_vote_merge_only_after_it_closes() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+    let (manager, member) = (&building.manager, &building.add_tenant("Kim").await);
+    let owner_ids =
+        [create_unit(manager, "101", &["Kim"]).await, create_unit(manager, "102", &["Kim"]).await]
+            .concat();
+    let vote_path = open_vote(manager).await;
+
+    link_owners(manager, member, &owner_ids).await.expect_error(409, "owner_in_open_vote");
+    manager.post(&format!("{vote_path}/close"), json!({})).await.expect_success();
+    link_owners(manager, member, &owner_ids).await.expect_success();
+
+    assert_eq!(get_voting_power(member).await, 180.0);
+}
+
+#[tokio::test]
+async fn record_in_a_vote_outlives_its_last_unit() {
+    let app = TestApp::start().await;
+    let manager = app.create_building().await.manager;
+    create_unit(&manager, "101", &["Kim"]).await;
+    open_vote(&manager).await;
+    let unit_id = manager.get("B/units").await.expect_success()["items"][0]["id"].take();
+
+    manager.delete(&format!("B/units/{}", unit_id.as_str().unwrap())).await.expect_success();
+
+    assert_eq!(app.count_rows("SELECT count(*) FROM owners").await, 1);
+}
