@@ -1,3 +1,7 @@
+import { PostDetailScreen, PostFormScreen } from '../../features/board';
 import type { StackScreens } from '../../shared/navigation';
 
-export const boardScreens: StackScreens = {};
+export const boardScreens: StackScreens = {
+  PostDetail: PostDetailScreen,
+  PostForm: PostFormScreen,
+};

@@ -1,3 +1,6 @@
+import { ReportsScreen } from '../../features/moderation';
 import type { StackScreens } from '../../shared/navigation';
 
-export const moderationScreens: StackScreens = {};
+export const moderationScreens: StackScreens = {
+  Reports: ReportsScreen,
+};

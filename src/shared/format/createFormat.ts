@@ -149,6 +149,23 @@ export function createFormat(
     });
   }
 
+  function formatFloor(floor: number): string {
+    return t(floor < 0 ? 'floor.basement' : 'floor.aboveGround', {
+      level: Math.abs(floor),
+    });
+  }
+
+  /** Joins the known parts of a company's location: `5F · Unit 501`. */
+  function formatLocation(floor: number | null, unitNumber: string): string {
+    const number = unitNumber.replace(/호$/, '');
+    return [
+      floor !== null && formatFloor(floor),
+      number !== '' && t('unit', { number }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   return {
     date: (input: DateInput) => formatPattern(input, patterns.date),
     shortDate: formatShortDate,
@@ -171,9 +188,7 @@ export function createFormat(
     area: (squareMeters: number | string) =>
       `${areaFormat.format(Number(squareMeters))} m²`,
     percent: (percent: number) => `${percent.toFixed(1)}%`,
-    floor: (floor: number) =>
-      t(floor < 0 ? 'floor.basement' : 'floor.aboveGround', {
-        level: Math.abs(floor),
-      }),
+    floor: formatFloor,
+    location: formatLocation,
   };
 }

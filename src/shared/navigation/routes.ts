@@ -65,6 +65,11 @@ export type RootStackParamList = {
   CompanyDetail: { companyId: string };
   CompanyForm: { companyId?: string };
   Members: undefined;
+  MemberCompany: {
+    membershipId: string;
+    name: string;
+    companyId: string | null;
+  };
 
   // Marketplace
   Marketplace: undefined;

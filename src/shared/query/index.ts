@@ -1,3 +1,4 @@
+export { findListedItem } from './findListedItem';
 export { invalidateResource } from './invalidation';
 export { isResource, queryKeys, type Resource } from './queryKeys';
 export { QueryProvider } from './QueryProvider';

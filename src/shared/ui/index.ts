@@ -34,6 +34,7 @@ export { ListToolbar, PagedList } from './layout/PagedList';
 export { Screen, useContentEndPadding } from './layout/Screen';
 export { ScreenHeader, TabHeaderActionsContext } from './layout/ScreenHeader';
 export { ScreenScroll } from './layout/ScreenScroll';
+export { useRefreshControl } from './layout/useRefreshControl';
 export type { ActionSheetOption } from './overlays/ActionSheet';
 export {
   OverlayProvider,
@@ -44,6 +45,7 @@ export {
 export { Sheet } from './overlays/Sheet';
 export { EmptyState, type EmptyStateProps } from './states/EmptyState';
 export { ErrorState, isNotFoundError } from './states/ErrorState';
+export { QueryScreen } from './states/QueryScreen';
 export { QueryView } from './states/QueryView';
 export {
   CardListSkeleton,

@@ -1,5 +1,70 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  post: 'Post',
+  new: 'New post',
+  search: 'Search posts',
+  edited: 'Edited',
+  managementOffice: 'Management office',
+  postMenu: 'Post actions',
+  commentMenu: 'Comment actions',
+  empty: {
+    title: 'No posts yet',
+    message: 'Ask a question or share something with your neighbors.',
+  },
+  form: {
+    editTitle: 'Edit post',
+    body: 'Your post',
+    placeholder: 'Ask a question or share something with your neighbors',
+    audience: 'Only members of {{buildingName}} can see this.',
+    photos: 'Photos',
+    submit: 'Post',
+  },
+  comments: {
+    title: 'Comments',
+    count_one: '{{count}} comment',
+    count_other: '{{count}} comments',
+    add: 'Comment',
+    own: 'Your comment',
+    empty: 'No comments yet',
+    loadError: "Couldn't load the comments.",
+    placeholder: 'Write a comment',
+    editing: 'Editing your comment',
+    editPlaceholder: 'Edit your comment',
+    cancelEditing: 'Cancel editing',
+  },
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  post: '게시글',
+  new: '글쓰기',
+  search: '게시글 검색',
+  edited: '수정됨',
+  managementOffice: '관리사무소',
+  postMenu: '게시글 메뉴',
+  commentMenu: '댓글 메뉴',
+  empty: {
+    title: '아직 게시글이 없습니다',
+    message: '이웃 입주사에 궁금한 점을 묻거나 소식을 나눠 보세요.',
+  },
+  form: {
+    editTitle: '게시글 수정',
+    body: '내용',
+    placeholder: '궁금한 점이나 나누고 싶은 소식을 적어 주세요',
+    audience: '{{buildingName}} 구성원만 볼 수 있습니다.',
+    photos: '사진',
+    submit: '등록',
+  },
+  comments: {
+    title: '댓글',
+    count_other: '댓글 {{count}}개',
+    add: '댓글 달기',
+    own: '내 댓글',
+    empty: '아직 댓글이 없습니다',
+    loadError: '댓글을 불러오지 못했습니다.',
+    placeholder: '댓글 입력',
+    editing: '댓글 수정 중',
+    editPlaceholder: '댓글 수정',
+    cancelEditing: '수정 취소',
+  },
+};

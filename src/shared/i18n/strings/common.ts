@@ -90,6 +90,7 @@ export const en = {
     daysLeft_other: '{{count}} days left',
   },
   floor: { aboveGround: '{{level}}F', basement: 'B{{level}}' },
+  unit: 'Unit {{number}}',
 };
 
 export const ko: Translation<typeof en> = {
@@ -180,4 +181,5 @@ export const ko: Translation<typeof en> = {
     daysLeft_other: '{{count}}일 남음',
   },
   floor: { aboveGround: '{{level}}층', basement: '지하 {{level}}층' },
+  unit: '{{number}}호',
 };

@@ -1,5 +1,152 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  title: 'Directory',
+  company: 'Company',
+  search: 'Search companies',
+  industry: 'Industry',
+  floor: 'Floor',
+  count_one: '{{count}} company',
+  count_other: '{{count}} companies',
+  ownCompany: 'Yours',
+  noDescription: "This company hasn't introduced itself yet.",
+  empty: {
+    title: 'No companies yet',
+    message: 'Companies appear here once the management office adds them.',
+    managerMessage:
+      'Add a company here, or when you approve one of its members.',
+  },
+  contacts: {
+    title: 'Contacts',
+    empty: 'Nobody from this company has joined yet.',
+  },
+  members: {
+    title: 'Members',
+    search: 'Search by name or company',
+    count_one: '{{count}} member',
+    count_other: '{{count}} members',
+    empty: 'No members yet',
+    self: 'You',
+    managementOffice: 'Management office',
+  },
+  memberCompany: {
+    title: 'Change company',
+    action: 'Change company of {{name}}',
+    current: 'Current',
+    noCompany: 'Remove from company',
+    confirmMove: 'Move {{name}} to {{companyName}}?',
+    confirmRemove: 'Remove {{name}} from their company?',
+    warning:
+      'Members can edit only the profile and listings of the company they belong to.',
+    move: 'Move',
+    remove: 'Remove',
+    done: 'Company changed',
+  },
+  moveOut: {
+    action: 'Move company out',
+    hint: 'Removes the company and its listings from the building.',
+    membersQuestion: 'What about its members?',
+    keepMembers: {
+      label: 'Keep them in the building',
+      description: 'They stay as members without a company.',
+      warning:
+        "Its profile and listings will be deleted. This can't be undone.",
+    },
+    removeMembers: {
+      label: 'Remove them too',
+      description: 'They lose access now. Unit owners and managers stay.',
+      warning:
+        "Its profile and listings will be deleted, and its members will lose access. This can't be undone.",
+    },
+    confirmTitle: 'Move {{name}} out?',
+    confirm: 'Move out',
+    done: '{{name}} moved out',
+  },
+  form: {
+    newTitle: 'Add company',
+    editTitle: 'Edit profile',
+    logo: 'Logo',
+    name: 'Company name',
+    industryPlaceholder: 'Software, logistics, design…',
+    floorPlaceholder: '5 or B1',
+    invalidFloor: 'Enter a floor such as 5 or B1.',
+    unitNumber: 'Unit',
+    unitPlaceholder: '501',
+    description: 'About',
+    descriptionPlaceholder: 'What your company does, in a few sentences',
+    created: 'Company added',
+    saved: 'Profile saved',
+  },
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  title: '입주사',
+  company: '입주사 정보',
+  search: '입주사 검색',
+  industry: '업종',
+  floor: '층',
+  count_other: '입주사 {{count}}곳',
+  ownCompany: '내 회사',
+  noDescription: '아직 회사 소개가 없습니다.',
+  empty: {
+    title: '등록된 입주사가 없습니다',
+    message: '관리사무소에서 입주사를 등록하면 여기에 표시됩니다.',
+    managerMessage:
+      '여기에서 직접 추가하거나 가입을 승인할 때 함께 등록할 수 있습니다.',
+  },
+  contacts: { title: '담당자', empty: '아직 가입한 직원이 없습니다.' },
+  members: {
+    title: '구성원',
+    search: '이름 또는 회사명 검색',
+    count_other: '{{count}}명',
+    empty: '아직 구성원이 없습니다',
+    self: '나',
+    managementOffice: '관리사무소',
+  },
+  memberCompany: {
+    title: '소속 변경',
+    action: '{{name}}님 소속 변경',
+    current: '현재 소속',
+    noCompany: '소속 해제',
+    confirmMove: '{{name}}님을 {{companyName}} 소속으로 변경할까요?',
+    confirmRemove: '{{name}}님의 소속을 해제할까요?',
+    warning: '구성원은 소속된 회사의 정보와 서비스만 수정할 수 있습니다.',
+    move: '변경',
+    remove: '해제',
+    done: '소속을 변경했습니다',
+  },
+  moveOut: {
+    action: '퇴거 처리',
+    hint: '입주사 정보와 등록된 서비스가 삭제됩니다.',
+    membersQuestion: '소속 직원은 어떻게 할까요?',
+    keepMembers: {
+      label: '구성원으로 남기기',
+      description: '소속 없이 계속 이용할 수 있습니다.',
+      warning: '회사 정보와 등록된 서비스가 삭제되며 되돌릴 수 없습니다.',
+    },
+    removeMembers: {
+      label: '함께 내보내기',
+      description: '즉시 이용이 중지됩니다. 소유자와 관리자는 유지됩니다.',
+      warning:
+        '회사 정보와 등록된 서비스가 삭제되고 소속 직원의 이용이 중지됩니다. 되돌릴 수 없습니다.',
+    },
+    confirmTitle: '{{name}} 퇴거 처리를 할까요?',
+    confirm: '퇴거 처리',
+    done: '{{name}} 퇴거 처리를 마쳤습니다',
+  },
+  form: {
+    newTitle: '입주사 추가',
+    editTitle: '정보 수정',
+    logo: '로고',
+    name: '회사명',
+    industryPlaceholder: '소프트웨어, 물류, 디자인 등',
+    floorPlaceholder: '5 또는 B1',
+    invalidFloor: '5, B1과 같이 층을 입력해 주세요.',
+    unitNumber: '호수',
+    unitPlaceholder: '501',
+    description: '회사 소개',
+    descriptionPlaceholder: '어떤 일을 하는 회사인지 간단히 소개해 주세요',
+    created: '입주사를 추가했습니다',
+    saved: '회사 정보를 저장했습니다',
+  },
+};

@@ -1,5 +1,114 @@
 import type { Translation } from '../translation';
 
-export const en = {};
+export const en = {
+  title: 'Marketplace',
+  listing: 'Listing',
+  new: 'New listing',
+  search: 'Search services',
+  count_one: '{{count}} listing',
+  count_other: '{{count}} listings',
+  hidden: 'Hidden',
+  deleted: 'Listing deleted',
+  priceOnRequest: 'Price on request',
+  offeredBy: 'Offered by',
+  empty: {
+    title: 'No listings yet',
+    message: 'Be the first to offer your services to the building.',
+    messageWithoutCompany:
+      'Services from companies in this building appear here. Members of a confirmed company can add them.',
+  },
+  categories: {
+    it: 'IT & software',
+    design: 'Design & media',
+    printing: 'Printing',
+    professional: 'Tax & legal',
+    manufacturing: 'Manufacturing',
+    logistics: 'Logistics',
+    food: 'Food & drink',
+    facilities: 'Office & facilities',
+    health: 'Health',
+    other: 'Other',
+  },
+  company: {
+    title: 'Listings',
+    empty: 'This company has no listings yet.',
+    showMore: 'Show more',
+  },
+  contact: {
+    action: 'Message this company',
+    choose: 'Who do you want to message?',
+    none: 'Nobody from this company is on Madang right now.',
+  },
+  form: {
+    editTitle: 'Edit listing',
+    photo: 'Photo',
+    title: 'Title',
+    titlePlaceholder: 'Same-day business cards',
+    category: 'Category',
+    price: 'Price',
+    pricePlaceholder: 'From ₩15,000',
+    priceHint: 'Leave it empty to show "Price on request".',
+    description: 'Description',
+    descriptionPlaceholder:
+      'What you offer, how long it takes, and any neighbor discount',
+    publish: 'Publish',
+    published: 'Listing published',
+    saved: 'Listing saved',
+  },
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  title: '장터',
+  listing: '서비스',
+  new: '서비스 등록',
+  search: '서비스 검색',
+  count_other: '서비스 {{count}}개',
+  hidden: '숨김',
+  deleted: '서비스를 삭제했습니다',
+  priceOnRequest: '가격 문의',
+  offeredBy: '제공 업체',
+  empty: {
+    title: '등록된 서비스가 없습니다',
+    message: '우리 회사의 서비스를 가장 먼저 소개해 보세요.',
+    messageWithoutCompany:
+      '입주사의 서비스가 여기에 표시됩니다. 소속 회사가 확인된 구성원이 등록할 수 있습니다.',
+  },
+  categories: {
+    it: 'IT·소프트웨어',
+    design: '디자인·영상',
+    printing: '인쇄',
+    professional: '세무·법무',
+    manufacturing: '제조·가공',
+    logistics: '물류',
+    food: '식음료',
+    facilities: '사무·시설',
+    health: '건강',
+    other: '기타',
+  },
+  company: {
+    title: '서비스',
+    empty: '아직 등록된 서비스가 없습니다.',
+    showMore: '더 보기',
+  },
+  contact: {
+    action: '메시지로 문의하기',
+    choose: '누구에게 문의할까요?',
+    none: '지금은 메시지를 받을 담당자가 없습니다.',
+  },
+  form: {
+    editTitle: '서비스 수정',
+    photo: '사진',
+    title: '제목',
+    titlePlaceholder: '명함 당일 제작',
+    category: '분류',
+    price: '가격',
+    pricePlaceholder: '15,000원부터',
+    priceHint: '비워 두면 "가격 문의"로 표시됩니다.',
+    description: '설명',
+    descriptionPlaceholder:
+      '서비스 내용, 소요 기간, 입주사 할인 등을 적어 주세요',
+    publish: '등록',
+    published: '서비스를 등록했습니다',
+    saved: '서비스를 수정했습니다',
+  },
+};

@@ -1,0 +1,3 @@
+export { BoardScreen } from './screens/BoardScreen';
+export { PostDetailScreen } from './screens/PostDetailScreen';
+export { PostFormScreen } from './screens/PostFormScreen';
