@@ -84,18 +84,22 @@ runScript(async () => {
   await ensureDatabase(DATABASE_URL);
   buildServer();
 
-  let isSeeded = false;
+  // The mails that seeding causes are not printed.
+  let isReady = false;
   const backend = await startBackend({
     name: BACKEND_NAME,
     databaseUrl: DATABASE_URL,
     port: API_PORT,
-    onMail: mail => isSeeded && printMail(mail),
+    onMail: mail => isReady && printMail(mail),
   });
   if (!(await hasBuildings(backend))) {
     console.log('Seeding the development database…');
-    await seedBuilding(backend);
+    await seedBuilding(backend).catch((error: unknown) => {
+      throw new Error(
+        `${String(error)}\nRun \`npm run dev -- --reset\` to drop the database and seed it again.`,
+      );
+    });
   }
-  isSeeded = true;
 
   console.log('Bundling the preview…');
   const preview = await startPreviewServer({
@@ -107,6 +111,7 @@ runScript(async () => {
     response.arrayBuffer(),
   );
   startPhoneBundler();
+  isReady = true;
 
   console.log(`
 Madang is running. Press Ctrl-C to stop.

@@ -62,4 +62,6 @@ export async function seedBuilding(backend: Backend): Promise<void> {
       );
     });
   }
+  // The seeded history is in the past, so its pushes must not arrive at the first sign-in or by email.
+  await context.runSql('DELETE FROM pending_pushes');
 }

@@ -27,6 +27,15 @@ export const authScreens: ScreenSpec[] = [
       biometricResults: ['failed'],
     },
   },
+  {
+    name: 'unlock-unavailable',
+    user: 'owner',
+    device: {
+      token: null,
+      protectedToken: 'locked',
+      biometricResults: ['unavailable'],
+    },
+  },
   { name: 'sign-up', user: 'signedOut', route: ['SignUp'] },
   {
     name: 'sign-up-invalid',

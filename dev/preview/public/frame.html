@@ -14,9 +14,10 @@
       }
       iframe {
         width: 390px;
-        height: min(844px, 100vh - 48px);
-        border: 10px solid #0f172a;
-        border-radius: 36px;
+        height: min(844px, 100vh - 64px);
+        border: solid #0f172a;
+        border-width: 24px 10px;
+        border-radius: 32px;
       }
     </style>
   </head>

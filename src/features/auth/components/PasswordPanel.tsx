@@ -22,7 +22,7 @@ export function PasswordPanel() {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const { signIn } = useAuthActions();
-  const { icon, prompt } = useBiometry();
+  const { icon, isEnabled: isBiometryEnabled, prompt } = useBiometry();
   const actor = SignInContext.useActorRef();
   const snapshot = SignInContext.useSelector(current => current);
   const { reason, storedSession } = snapshot.context;
@@ -61,6 +61,7 @@ export function PasswordPanel() {
             control={form.control}
             name="password"
             label={t('fields.password')}
+            hint={isBiometryEnabled ? t('unlock.passwordHint') : undefined}
             returnKeyType="go"
             onSubmitEditing={submitForm}
           />

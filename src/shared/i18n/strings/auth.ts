@@ -35,6 +35,8 @@ export const en = {
     prompt: 'Unlock Madang',
     action: 'Unlock with biometrics',
     usePassword: 'Use password instead',
+    passwordHint:
+      'This turns biometric unlock off. You can turn it on again in Settings.',
     failed_one: 'Not recognized. {{count}} try left.',
     failed_other: 'Not recognized. {{count}} tries left.',
   },
@@ -140,6 +142,8 @@ export const ko: Translation<typeof en> = {
     prompt: '마당 잠금 해제',
     action: '생체 인증으로 로그인',
     usePassword: '비밀번호로 로그인',
+    passwordHint:
+      '비밀번호로 로그인하면 생체 인증이 꺼집니다. 설정에서 다시 켤 수 있습니다.',
     failed_other: '인식하지 못했습니다. {{count}}회 더 시도할 수 있습니다.',
   },
   signUp: {
