@@ -4,6 +4,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useCallback } from 'react';
 import { useTranslation } from '../../../shared/i18n';
 import { useActionSheet, useConfirm, useToast } from '../../../shared/ui';
+import { useReportAction } from '../../moderation';
 import { useSetBlocked } from '../queries';
 import type { Conversation } from '../types';
 
@@ -15,6 +16,7 @@ export function useConversationActions(
   const showActionSheet = useActionSheet();
   const confirm = useConfirm();
   const toast = useToast();
+  const report = useReportAction();
   const blockMutation = useSetBlocked();
 
   function setBlocked(nextIsBlocked: boolean) {
@@ -76,10 +78,10 @@ export function useConversationActions(
         ],
       });
       if (choice === 'report') {
-        toast.show(messageId);
+        await report({ kind: 'message', id: messageId });
       }
     },
-    [toast, showActionSheet, t],
+    [report, showActionSheet, t],
   );
 
   return {
