@@ -54,6 +54,8 @@ export function TabNavigator() {
             color: colors.destructiveForeground,
             fontSize: 12,
             fontWeight: '700',
+            top: -4,
+            end: -10,
           },
           tabBarAllowFontScaling: false,
           tabBarStyle: {

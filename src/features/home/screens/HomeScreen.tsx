@@ -7,11 +7,11 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../shared/ui';
-import { AssistantPrompt } from '../components/AssistantPrompt';
 import { BuildingSwitcher } from '../components/BuildingSwitcher';
 import { HomeSections } from '../components/HomeSections';
 import { Shortcuts } from '../components/Shortcuts';
 import { UrgentNoticeCard } from '../components/UrgentNoticeCard';
+import { WelcomeCard } from '../components/WelcomeCard';
 import { useHome } from '../queries';
 
 export function HomeScreen() {
@@ -23,7 +23,7 @@ export function HomeScreen() {
       <ScreenScroll onRefresh={query.refetch}>
         <View className="gap-3">
           {urgentNotice && <UrgentNoticeCard notice={urgentNotice} />}
-          <AssistantPrompt />
+          <WelcomeCard />
         </View>
         <Shortcuts />
         <QueryView query={query} skeleton={<HomeSkeleton />}>

@@ -7,6 +7,12 @@ export const en = {
     join: 'Join another building',
   },
   urgentNotice: 'Urgent notice',
+  greeting: 'Hello, {{name}}',
+  roleDescriptions: {
+    manager: 'Management office',
+    owner: 'Unit owner',
+    tenant: 'Tenant member',
+  },
   askAssistant: 'Ask about your building',
   shortcuts: {
     votes: 'Votes',
@@ -41,6 +47,12 @@ export const ko: Translation<typeof en> = {
     join: '다른 건물 가입',
   },
   urgentNotice: '긴급 공지',
+  greeting: '{{name}}님, 안녕하세요',
+  roleDescriptions: {
+    manager: '관리사무소',
+    owner: '구분소유자',
+    tenant: '입주사 구성원',
+  },
   askAssistant: '건물에 대해 물어보세요',
   shortcuts: {
     votes: '투표',

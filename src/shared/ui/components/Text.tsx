@@ -43,6 +43,11 @@ const VARIANTS = {
     color: 'default',
   },
   title: { className: 'text-xl', weight: 'bold', color: 'default' },
+  headerTitle: {
+    className: 'text-lg leading-6',
+    weight: 'semibold',
+    color: 'default',
+  },
   heading: { className: 'text-base', weight: 'semibold', color: 'default' },
   body: { className: 'text-base', weight: 'regular', color: 'default' },
   label: { className: 'text-sm', weight: 'medium', color: 'default' },

@@ -15,6 +15,7 @@ import {
 import { useTheme } from '../theme/theme';
 import { useContentEndPadding } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
 const LAYOUTS = {
   cards: {
@@ -79,6 +80,7 @@ export function PagedList<Item>({
   skeleton,
   layout = 'cards',
 }: PagedListProps<Item>) {
+  const { divider, onScroll } = useScrollDivider();
   const paddingBottom = useContentEndPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const {
@@ -102,39 +104,43 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={keyExtractor}
-      getItemType={getItemType}
-      renderItem={({ item, index }) => (
-        <View className={itemClassName}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        header ? <View className={headerClassName}>{header}</View> : null
-      }
-      ListEmptyComponent={
-        isFiltered ? (
-          <NoMatchState onClearFilters={onClearFilters} />
-        ) : (
-          <EmptyState {...empty} />
-        )
-      }
-      ListFooterComponent={
-        <NextPageStatus query={query} onRetry={loadNextPage} />
-      }
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingTop: LIST_TOP_PADDING,
-        paddingHorizontal: gutter,
-        paddingBottom,
-      }}
-    />
+    <View className="flex-1">
+      <FlashList
+        onScroll={onScroll}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={keyExtractor}
+        getItemType={getItemType}
+        renderItem={({ item, index }) => (
+          <View className={itemClassName}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          header ? <View className={headerClassName}>{header}</View> : null
+        }
+        ListEmptyComponent={
+          isFiltered ? (
+            <NoMatchState onClearFilters={onClearFilters} />
+          ) : (
+            <EmptyState {...empty} />
+          )
+        }
+        ListFooterComponent={
+          <NextPageStatus query={query} onRetry={loadNextPage} />
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingTop: LIST_TOP_PADDING,
+          paddingHorizontal: gutter,
+          paddingBottom,
+        }}
+      />
+      {divider}
+    </View>
   );
 }
 

@@ -39,8 +39,8 @@ export function ScreenHeader({
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-1 py-1.5 pr-2',
-        isTab ? 'min-h-16' : 'min-h-14',
+        'flex-row items-center gap-1 pr-2',
+        isTab ? 'min-h-16 py-2.5' : 'min-h-14 py-1.5',
         hasBackButton ? 'pl-1' : 'pl-4',
       )}
     >
@@ -56,7 +56,7 @@ export function ScreenHeader({
         {!titleSlot && title ? (
           <Text
             role="heading"
-            variant={isTab ? 'tabTitle' : 'title'}
+            variant={isTab ? 'tabTitle' : 'headerTitle'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >
