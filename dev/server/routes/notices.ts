@@ -53,7 +53,12 @@ export function registerNoticesRoutes({ router }: ServerContext) {
     ),
   );
   router.handle('post', LIST_PATH, ({ body }) =>
-    add({ ...body, pinned: body.pinned ?? false, images: body.images ?? [] }),
+    add({
+      ...body,
+      id: body.id ?? randomUUID(),
+      pinned: body.pinned ?? false,
+      images: body.images ?? [],
+    }),
   );
   // Express matches in registration order, and `{id}` would match this path too.
   router.handle('get', '/buildings/{buildingId}/notices/unread-count', () => ({

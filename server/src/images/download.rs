@@ -47,6 +47,7 @@ pub async fn get_image(
         id,
         member.user_id,
         member.is_manager(),
+        member.company_id,
     )
     .fetch_optional(&state.pool)
     .await?;

@@ -35,6 +35,8 @@ define_text!(NoticeBody, 1..=10000);
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateNoticeRequest {
+    /// A request that repeats an id edits that notice, so a retry announces nothing twice.
+    id: Option<Uuid>,
     title: NoticeTitle,
     body: NoticeBody,
     r#type: NoticeType,
@@ -48,7 +50,7 @@ pub struct CreateNoticeRequest {
 }
 
 /// An absent field keeps its value.
-#[derive(Default, Deserialize, ToSchema)]
+#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UpdateNoticeRequest {
     title: Option<NoticeTitle>,
@@ -81,24 +83,29 @@ pub async fn create_notice(
     let mut transaction = state.pool.begin().await?;
     lock_building(&mut transaction, manager.building_id).await?;
     // Every notice starts as a draft, so that publishing has one code path.
-    let id = sqlx::query_scalar!(
-        "INSERT INTO notices (building_id, author_id, title, body, type, status)
-         VALUES ($1, $2, $3, $4, $5, 'draft') RETURNING id",
+    let id = request.id.unwrap_or_else(Uuid::new_v4);
+    sqlx::query!(
+        "INSERT INTO notices (id, building_id, author_id, title, body, type, status)
+         VALUES ($1, $2, $3, $4, $5, $6, 'draft') ON CONFLICT (id) DO NOTHING",
+        id,
         manager.building_id,
         manager.user_id,
         &*request.title,
         &*request.body,
         request.r#type as NoticeType,
     )
-    .fetch_one(&mut *transaction)
+    .execute(&mut *transaction)
     .await?;
     let changes = UpdateNoticeRequest {
+        title: Some(request.title),
+        body: Some(request.body),
+        r#type: Some(request.r#type),
         status: Some(request.status),
         pinned: request.pinned,
         event_start: Some(request.event_start),
         event_end: Some(request.event_end),
         images: request.images,
-        ..Default::default()
+        notify_again: None,
     };
     let notice = apply_changes(&mut transaction, &manager, id, changes).await?;
     transaction.commit().await?;

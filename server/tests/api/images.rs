@@ -157,7 +157,7 @@ async fn an_image_is_not_served_through_another_building() {
 }
 
 #[tokio::test]
-async fn hiding_a_post_hides_its_image_from_members_but_not_from_managers() {
+async fn only_managers_and_the_author_fetch_a_hidden_posts_image() {
     let app = TestApp::start().await;
     let building = app.create_building().await;
     let author = building.add_tenant("Author").await;
@@ -169,6 +169,35 @@ async fn hiding_a_post_hides_its_image_from_members_but_not_from_managers() {
     app.execute_sql("UPDATE posts SET status = 'hidden'").await;
 
     assert_eq!(reader.get_image_status(image_id).await, 404);
+    assert_eq!(author.get_image_status(image_id).await, 200);
+    assert_eq!(building.manager.get_image_status(image_id).await, 200);
+}
+
+#[tokio::test]
+async fn only_managers_and_the_company_fetch_a_hidden_listings_image() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+    let employee = building.add_tenant("Employee").await;
+    let reader = building.add_tenant("Reader").await;
+    let listing_id = sqlx::query_scalar(
+        "WITH company AS (
+             INSERT INTO companies (building_id, name) VALUES ($1, 'Daon Print') RETURNING id
+         ), employment AS (
+             UPDATE memberships SET company_id = (SELECT id FROM company) WHERE id = $2
+         )
+         INSERT INTO listings (building_id, company_id, title, description, category, status)
+         SELECT $1, id, 'Flyers', 'Same day', 'other', 'hidden' FROM company RETURNING id",
+    )
+    .bind(building.id)
+    .bind(employee.membership_id)
+    .fetch_one(&app.pool)
+    .await;
+    let image_id = employee.upload_image().await;
+
+    attach_images(&app, &employee, Parent::Listing(listing_id.unwrap()), &[image_id]).await;
+
+    assert_eq!(reader.get_image_status(image_id).await, 404);
+    assert_eq!(employee.get_image_status(image_id).await, 200);
     assert_eq!(building.manager.get_image_status(image_id).await, 200);
 }
 

@@ -74,6 +74,22 @@ async fn a_draft_is_pushed_when_it_is_published() {
 }
 
 #[tokio::test]
+async fn a_retried_create_is_stored_and_pushed_once() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+    building.add_tenant("Tenant").await;
+    let request =
+        json!({ "id": Uuid::new_v4(), "images": [building.manager.upload_image().await] });
+
+    for _ in 0..2 {
+        create_notice(&building.manager, "Rules", request.clone()).await.expect_success();
+    }
+
+    assert_eq!(app.count_rows("SELECT count(*) FROM notices").await, 1);
+    assert_eq!(app.count_rows("SELECT count(*) FROM pushes").await, 1);
+}
+
+#[tokio::test]
 async fn an_edit_is_pushed_only_with_notify_again() {
     let app = TestApp::start().await;
     let building = app.create_building().await;

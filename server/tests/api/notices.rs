@@ -148,11 +148,12 @@ async fn a_notice_is_unknown_in_another_building() {
         outsider.get(&path).await,
         outsider.patch(&path, json!({ "title": "Changed" })).await,
         outsider.delete(&path).await,
+        create_notice(&outsider, "Changed", json!({ "id": id })).await,
         outsider.put(&format!("{path}/read"), json!({})).await,
         outsider.get(&format!("{path}/readership")).await,
     ];
 
-    assert_eq!(responses.map(|response| response.status), [404; 5]);
+    assert_eq!(responses.map(|response| response.status), [404; 6]);
     assert_eq!(list_titles(&manager, "").await, ["Rules"]);
 }
 

@@ -50,6 +50,7 @@ export function TabNavigator() {
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: LABEL_STYLE,
           tabBarBadgeStyle: {
+            end: -10,
             backgroundColor: colors.destructive,
             color: colors.destructiveForeground,
             fontSize: 12,

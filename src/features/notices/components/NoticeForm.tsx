@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Pin from 'lucide-react-native/icons/pin';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { TEXT_LIMITS } from '../../../shared/api';
 import {
@@ -15,7 +15,8 @@ import {
 import { useTranslation } from '../../../shared/i18n';
 import { ImageAttachmentsField, useImageUpload } from '../../../shared/images';
 import { useAssertOnline } from '../../../shared/offline';
-import { Chip, FieldFrame, RowGroup, useToast } from '../../../shared/ui';
+import { RowGroup, useToast } from '../../../shared/ui';
+import { createClientId } from '../../../shared/writeQueue';
 import {
   buildFormValues,
   buildRequestFields,
@@ -23,8 +24,9 @@ import {
   noticeFormSchema,
   type NoticeFormValues,
 } from '../noticeForm';
-import { NOTICE_TYPES, type Notice } from '../noticeTypes';
+import type { Notice } from '../noticeTypes';
 import { useCreateNotice, useUpdateNotice } from '../queries';
+import { NoticeTypeField } from './NoticeTypeField';
 
 /** Creates a notice, or edits `notice`. */
 export function NoticeForm({ notice }: { notice?: Notice }) {
@@ -35,6 +37,8 @@ export function NoticeForm({ notice }: { notice?: Notice }) {
   const creation = useCreateNotice();
   const update = useUpdateNotice();
   const { uploadImages, uploadProgress } = useImageUpload();
+  // A retry after a timeout repeats the id, so it cannot publish a duplicate.
+  const [newNoticeId] = useState(createClientId);
 
   const form = useZodForm(noticeFormSchema, buildFormValues(notice));
   const { control } = form;
@@ -58,7 +62,7 @@ export function NoticeForm({ notice }: { notice?: Notice }) {
           id: notice.id,
           notifyAgain: values.notifyAgain,
         })
-      : creation.mutateAsync(fields));
+      : creation.mutateAsync({ ...fields, id: newNoticeId }));
     toast.show(t(isPublished ? 'toasts.saved' : `toasts.${status}`));
     navigation.goBack();
   }
@@ -82,21 +86,11 @@ export function NoticeForm({ notice }: { notice?: Notice }) {
             }
       }
     >
-      <FieldFrame
-        label={t('form.type')}
+      <NoticeTypeField
+        value={typeField.value}
+        onChange={typeField.onChange}
         hint={isPublished ? undefined : typeHint}
-      >
-        <View className="flex-row flex-wrap gap-x-2">
-          {NOTICE_TYPES.map(type => (
-            <Chip
-              key={type}
-              label={t(`types.${type}`)}
-              isSelected={type === typeField.value}
-              onPress={() => typeField.onChange(type)}
-            />
-          ))}
-        </View>
-      </FieldFrame>
+      />
       <FormTextField
         control={control}
         name="title"
