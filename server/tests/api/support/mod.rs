@@ -15,7 +15,7 @@ pub use client::{TestClient, TestResponse};
 pub use database::TestDatabase;
 pub use operations::{Operation, list_operations};
 pub use process::{ServerProcess, build_command};
-pub use smtp::{ReceivedMail, SmtpServer};
+pub use smtp::SmtpServer;
 pub use socket::TestSocket;
 
 pub const TIMEOUT: Duration = Duration::from_secs(60);

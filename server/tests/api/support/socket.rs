@@ -5,7 +5,10 @@ use std::{collections::VecDeque, net::SocketAddr};
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
-use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, tungstenite::Message};
+use tokio_tungstenite::{
+    MaybeTlsStream, WebSocketStream,
+    tungstenite::{Message, protocol::WebSocketConfig},
+};
 
 use super::TIMEOUT;
 
@@ -26,8 +29,11 @@ impl TestSocket {
     /// Returns the refusal packet as the error.
     pub async fn connect(address: SocketAddr, token: &str) -> Result<Self, String> {
         let url = format!("ws://{address}/socket.io/?EIO=4&transport=websocket");
-        let (stream, _) =
-            tokio_tungstenite::connect_async(url).await.map_err(|error| error.to_string())?;
+        // The default buffer of 128 KiB is too large for the benchmark's thousands of sockets.
+        let config = WebSocketConfig::default().read_buffer_size(1024);
+        let (stream, _) = tokio_tungstenite::connect_async_with_config(url, Some(config), true)
+            .await
+            .map_err(|error| error.to_string())?;
         let mut socket = Self { stream, skipped_events: VecDeque::new() };
         socket.receive_packet().await;
         socket.send_packet(format!("40{}", json!({ "token": token }))).await;
@@ -59,9 +65,13 @@ impl TestSocket {
 
     /// Returns the next event of any name, in order of arrival.
     pub async fn receive_event(&mut self) -> SocketEvent {
+        self.receive_event_until_closed().await.expect("socket closed")
+    }
+
+    pub async fn receive_event_until_closed(&mut self) -> Option<SocketEvent> {
         match self.skipped_events.pop_front() {
-            Some(event) => event,
-            None => parse_event(&self.receive_packet().await.expect("socket closed")),
+            Some(event) => Some(event),
+            None => Some(parse_event(&self.receive_packet().await?)),
         }
     }
 

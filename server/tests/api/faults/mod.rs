@@ -1,0 +1,9 @@
+//! Server processes under failures of what they depend on.
+
+mod cluster;
+mod deployment;
+mod load;
+mod reader;
+mod recovery;
+mod s3;
+mod storage;
