@@ -1,6 +1,8 @@
 // The browser entry point: the phone app with fakes in place of the device.
 import './polyfills';
 import { CommonActions } from '@react-navigation/native';
+import { colorScheme, useColorScheme } from 'nativewind';
+import { useLayoutEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/shared/navigation';
@@ -36,9 +38,17 @@ window.preview = {
     navigationRef.dispatch(CommonActions.navigate(routeName, parameters)),
 };
 
-AppRegistry.registerComponent('Madang', () => () => (
-  <App services={services} />
-));
+/** On the web, NativeWind neither starts from the system scheme nor applies it to the page. */
+function PreviewApp() {
+  const isDark = useColorScheme().colorScheme === 'dark';
+  useLayoutEffect(() => {
+    document.documentElement.classList.toggle('dark', isDark);
+  });
+  return <App services={services} />;
+}
+
+colorScheme.set('system');
+AppRegistry.registerComponent('Madang', () => PreviewApp);
 AppRegistry.runApplication('Madang', {
   rootTag: document.getElementById('root'),
 });
