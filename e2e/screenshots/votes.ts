@@ -126,10 +126,14 @@ export const votesScreens: ScreenSpec[] = [
     route: ['VoteForm', {}],
     interact: async (phone, pickText) => {
       await selectResolution(phone, pickText);
-      await phone.fillField(
-        pickText({ en: 'Find an owner to exclude', ko: '제외할 소유자 검색' }),
-        'Grace',
-      );
+      await phone.page
+        .getByPlaceholder(
+          pickText({
+            en: 'Find an owner to exclude',
+            ko: '제외할 소유자 검색',
+          }),
+        )
+        .fill('Grace');
       await phone.getByText('Grace Yoon').click();
       await scrollTo({ en: 'Excluded owners', ko: '제외할 소유자' })(
         phone,

@@ -17,6 +17,7 @@ use super::{
 };
 use crate::{
     auth::Manager,
+    buildings::lock_building,
     error::{ApiError, ApiResult, ConstraintResultExt},
     http::{
         Json, PathId,
@@ -84,6 +85,7 @@ pub async fn create_vote(
     Json(request): Json<VoteRequest>,
 ) -> ApiResult<(StatusCode, Json<Vote>)> {
     let mut transaction = state.pool.begin().await?;
+    lock_building(&mut transaction, manager.building_id).await?;
     let vote = save_vote(&mut transaction, &manager, Uuid::new_v4(), &request).await?;
     transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(vote)))
@@ -98,6 +100,7 @@ pub async fn replace_draft_vote(
     Json(request): Json<VoteRequest>,
 ) -> ApiResult<Json<Vote>> {
     let mut transaction = state.pool.begin().await?;
+    lock_building(&mut transaction, manager.building_id).await?;
     lock_draft(&mut transaction, &manager, id).await?;
     let vote = save_vote(&mut transaction, &manager, id, &request).await?;
     transaction.commit().await?;
@@ -140,6 +143,7 @@ async fn lock_draft(
     ))
 }
 
+/// The caller holds the building's lock, so that no owner record is merged or deleted meanwhile.
 async fn save_vote(
     connection: &mut PgConnection,
     manager: &Manager,

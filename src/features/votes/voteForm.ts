@@ -29,11 +29,9 @@ function parseThreshold(text: string): number {
 const uncheckedFields = z.object({
   title: textSchema(TEXT_LIMITS.VoteTitle),
   description: textSchema(TEXT_LIMITS.VoteDescription),
-  deadline: z
-    .date()
-    .refine(deadline => deadline.getTime() > Date.now(), {
-      error: () => i18n.t('votes:form.deadlinePast'),
-    }),
+  deadline: z.date().refine(deadline => deadline.getTime() > Date.now(), {
+    error: () => i18n.t('votes:form.deadlinePast'),
+  }),
   showLiveTally: z.boolean(),
   options: z.array(z.object({ label: z.string() })),
   threshold: z.string(),

@@ -5,6 +5,7 @@ import type { Schemas } from '../../../shared/api';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { RemoteImageGrid } from '../../../shared/images';
+import { useBuilding } from '../../../shared/session';
 import {
   Callout,
   Card,
@@ -107,8 +108,14 @@ export function OptionList({ vote }: { vote: Vote }) {
 
 export function IneligibilityNotice({ vote }: { vote: Vote }) {
   const { t } = useTranslation('votes');
+  const { isManager } = useBuilding();
   if (vote.myEligibility === 'eligible') {
     return null;
+  }
+  if (isManager) {
+    return (
+      <Callout tone="neutral" icon={Info} message={t('ineligible.manager')} />
+    );
   }
   return (
     <Callout

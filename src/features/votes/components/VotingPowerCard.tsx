@@ -46,7 +46,7 @@ export function VotingPowerCard({ vote }: { vote: Vote }) {
           <View key={holding.unitId} className="flex-row justify-between gap-3">
             <Text variant="secondary" color="onPrimary" className="flex-1">
               {holding.shareNumerator === holding.shareDenominator
-                ? holding.unitLabel
+                ? t('power.unit', { unit: holding.unitLabel })
                 : t('power.unitShare', {
                     unit: holding.unitLabel,
                     numerator: holding.shareNumerator,

@@ -87,9 +87,7 @@ export function VoteDetailScreen({
                 <VotingPowerCard vote={vote} />
               )}
               <VoteFacts vote={vote} />
-              {vote.status === 'open' && !isManager && (
-                <IneligibilityNotice vote={vote} />
-              )}
+              {vote.status === 'open' && <IneligibilityNotice vote={vote} />}
             </View>
             {canCastBallot(vote) && (
               <BallotForm

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { AttachmentImage } from '../../../shared/images';
@@ -171,7 +172,7 @@ function VoterRow({ vote, voter, onPress }: VoterRowProps) {
     <ListRow
       title={voter.name}
       subtitle={`${format.area(voter.votingPower)} · ${voter.unitLabels.join(', ')}`}
-      trailing={renderBadge()}
+      trailing={<View>{renderBadge()}</View>}
       onPress={onPress}
     />
   );

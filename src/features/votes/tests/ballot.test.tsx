@@ -14,7 +14,7 @@ test('an owner sees their voting power and the units behind it', async () => {
   await renderVote(addVote());
 
   expect(await screen.findByText('66.7% of the total area')).toBeOnTheScreen();
-  expect(screen.getByText('501')).toBeOnTheScreen();
+  expect(screen.getByText('Unit 501')).toBeOnTheScreen();
 });
 
 test('nothing is sent until the owner confirms that the ballot is final', async () => {

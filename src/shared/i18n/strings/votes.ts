@@ -81,11 +81,13 @@ export const en = {
     share: '{{percent}} of the total area',
     smallShare: 'Less than 0.1% of the total area',
     ownerCount: 'Your ballot counts as {{owners}}',
-    unitShare: '{{unit}} · {{numerator}}/{{denominator}} share',
+    unit: 'Unit {{unit}}',
+    unitShare: 'Unit {{unit}} · {{numerator}}/{{denominator}} share',
     moreUnits: 'Show all {{total}} units',
   },
   ineligible: {
     title: 'You can’t vote on this',
+    manager: 'Only unit owners vote. Managers run the vote.',
     notOwner:
       'Only people who owned a unit when this vote opened can vote. If you did, ask the management office to link your account.',
     excluded:
@@ -125,17 +127,17 @@ export const en = {
     adopted: 'Adopted: {{option}}',
     notAdopted: 'Not adopted',
     areaAdopted:
-      '{{option}} reached the required {{threshold}} of the area that voted.',
+      '“{{option}}” reached the required {{threshold}} of the area that voted.',
     areaBelowThreshold:
-      '{{option}} led, but did not reach the required {{threshold}}.',
-    resolutionAdopted: 'For met the rule in both owners and area.',
-    resolutionBelowThreshold: 'For needed {{shortfall}}.',
+      '“{{option}}” led, but did not reach the required {{threshold}}.',
+    resolutionAdopted: '“For” met the rule in both owners and area.',
+    resolutionBelowThreshold: '“For” needed {{shortfall}}.',
     tie: 'The leading options are tied.',
     noBallots: 'No ballots were cast.',
     rounding:
       'The percentage shown is rounded up. The exact value is just under the threshold.',
     threshold: 'The marker shows the required {{percent}}.',
-    strictThreshold: 'The marker shows {{percent}}, which For must exceed.',
+    strictThreshold: 'The marker shows {{percent}}, which “For” must exceed.',
     owners: 'Owners in favor',
     area: 'Area in favor',
     fraction: '{{part}} of {{total}}',
@@ -182,7 +184,7 @@ export const en = {
     kindHints: {
       area: 'Counts the area of those who vote. For opinions and everyday choices.',
       resolution:
-        'Counts For against all owners and all area, as the Condominium Act requires.',
+        'Needs a majority of all owners and all area, as the Condominium Act requires.',
     },
     title: 'Title',
     description: 'Description',
@@ -345,11 +347,13 @@ export const ko: Translation<typeof en> = {
     share: '전체 면적의 {{percent}}',
     smallShare: '전체 면적의 0.1% 미만',
     ownerCount: '구분소유자 {{owners}}으로 집계됩니다',
-    unitShare: '{{unit}} · 지분 {{numerator}}/{{denominator}}',
+    unit: '{{unit}}호',
+    unitShare: '{{unit}}호 · 지분 {{numerator}}/{{denominator}}',
     moreUnits: '{{total}}개 호실 모두 보기',
   },
   ineligible: {
     title: '이 투표에는 참여할 수 없습니다',
+    manager: '투표는 호실 소유자만 할 수 있고, 관리자는 투표를 진행합니다.',
     notOwner:
       '투표 시작 시점의 호실 소유자만 투표할 수 있습니다. 소유자라면 관리사무소에 계정 연결을 요청하세요.',
     excluded: '이해관계인으로 의결에서 제외되었습니다. 사유: {{reason}}',
