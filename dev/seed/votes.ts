@@ -71,6 +71,27 @@ async function recordPaperBallots(
   }
 }
 
+/** Backdates a week-long vote to have ended `dayCount` days ago, then closes it. */
+async function closeInPast(
+  { buildingId, people, runSql }: SeedContext,
+  { id }: Vote,
+  dayCount: number,
+): Promise<void> {
+  await runSql(
+    'UPDATE votes SET created_at = $2, opened_at = $2, deadline = $3 WHERE id = $1',
+    [id, getInstant(-dayCount - 7, '10:00'), getInstant(-dayCount, '18:00')],
+  );
+  await runSql('ALTER TABLE ballots DISABLE TRIGGER ballots_are_final');
+  await runSql('UPDATE ballots SET cast_at = $2 WHERE vote_id = $1', [
+    id,
+    getInstant(-dayCount - 3, '14:20'),
+  ]);
+  await runSql('ALTER TABLE ballots ENABLE TRIGGER ballots_are_final');
+  await people.manager.api.post(`${VOTE_PATH}/close`, {
+    path: { buildingId, id },
+  });
+}
+
 async function seedClosedVotes(context: SeedContext): Promise<void> {
   const chargers = await createVote(
     context,
@@ -95,11 +116,8 @@ async function seedClosedVotes(context: SeedContext): Promise<void> {
     },
     { owner: 0, owner2: 0, owner3: 0, owner4: 0, owner5: 1 },
   );
-  for (const { id } of [chargers, cooling]) {
-    await context.people.manager.api.post(`${VOTE_PATH}/close`, {
-      path: { buildingId: context.buildingId, id },
-    });
-  }
+  await closeInPast(context, chargers, 40);
+  await closeInPast(context, cooling, 9);
 }
 
 export async function seedVotes(context: SeedContext): Promise<void> {

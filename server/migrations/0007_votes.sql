@@ -96,6 +96,39 @@ CREATE TABLE ballots (
 );
 CREATE INDEX ON ballots (submitted_by);
 
+-- Exact running totals of `ballots`, so that counting reads a few rows in a building of any size.
+CREATE TABLE ballot_sums (
+    vote_id uuid NOT NULL,
+    option_id uuid NOT NULL,
+    weight_denominator numeric NOT NULL,
+    -- Spreads concurrent casts over several rows, so that they rarely wait for one another.
+    shard integer NOT NULL,
+    weight_numerator numeric NOT NULL,
+    owner_count integer NOT NULL,
+    ballot_count integer NOT NULL,
+    PRIMARY KEY (vote_id, option_id, weight_denominator, shard)
+) WITH (fillfactor = 50);
+
+-- Areas have four decimals, so all sole owners' weights share the denominator 10000.
+CREATE FUNCTION add_to_ballot_sums() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO ballot_sums AS sums
+        (vote_id, option_id, weight_denominator, shard, weight_numerator, owner_count, ballot_count)
+    SELECT vote_id, option_id, common_denominator, pg_backend_pid() % 8,
+        sum(weight_numerator * div(common_denominator, weight_denominator)), sum(owner_count), count(*)
+    FROM new_ballots, lcm(weight_denominator, 10000) AS common_denominator
+    GROUP BY vote_id, option_id, common_denominator
+    ON CONFLICT (vote_id, option_id, weight_denominator, shard) DO UPDATE SET
+        weight_numerator = sums.weight_numerator + excluded.weight_numerator,
+        owner_count = sums.owner_count + excluded.owner_count,
+        ballot_count = sums.ballot_count + excluded.ballot_count;
+    RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER ballots_are_summed AFTER INSERT ON ballots REFERENCING NEW TABLE AS new_ballots
+    EXECUTE FUNCTION add_to_ballot_sums();
+
 CREATE TABLE vote_results (
     vote_id uuid PRIMARY KEY REFERENCES votes,
     vote_count jsonb NOT NULL
@@ -131,6 +164,9 @@ CREATE TRIGGER electors_are_final BEFORE UPDATE OR DELETE OR TRUNCATE ON elector
 
 CREATE TRIGGER results_are_final BEFORE UPDATE OR DELETE OR TRUNCATE ON vote_results
     EXECUTE FUNCTION refuse_vote_record_change();
+
+CREATE TRIGGER sums_follow_ballots_only BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON ballot_sums
+    FOR EACH STATEMENT WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION refuse_vote_record_change();
 
 -- `submitted_by` is omitted, because account deletion clears it.
 CREATE TRIGGER ballots_are_final

@@ -5,8 +5,8 @@ SELECT id, rule AS "rule: ResolutionRule", threshold_pct, owner_count, voter_cou
     vote_count AS "stored_count?: Json<VoteCount>",
     (SELECT coalesce(json_agg(sums), '[]') FROM (
         SELECT option_id, sum(weight_numerator)::text AS numerator, weight_denominator::text AS denominator,
-            sum(ballots.owner_count) AS owner_count, count(*) AS ballot_count
-        FROM ballots WHERE vote_id = votes.id AND vote_count IS NULL
+            sum(ballot_sums.owner_count) AS owner_count, sum(ballot_count) AS ballot_count
+        FROM ballot_sums WHERE vote_id = votes.id AND vote_count IS NULL
         GROUP BY option_id, weight_denominator
     ) AS sums) AS "sums!: Json<Vec<BallotSumRow>>"
 FROM votes LEFT JOIN vote_results ON vote_id = id

@@ -118,6 +118,7 @@ async fn database_refuses_to_change_vote_records() {
         "UPDATE ballots SET option_id = (SELECT id FROM vote_options WHERE vote_id = ballots.vote_id AND label = 'No')",
         "UPDATE ballots SET weight_numerator = 1",
         "DELETE FROM ballots",
+        "UPDATE ballot_sums SET weight_numerator = 1",
         "UPDATE electors SET weight_numerator = 1",
         "UPDATE vote_options SET label = 'Maybe'",
         "UPDATE vote_results SET vote_count = '{}'",

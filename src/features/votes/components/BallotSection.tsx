@@ -6,14 +6,7 @@ import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { RemoteImageGrid } from '../../../shared/images';
 import { useBuilding } from '../../../shared/session';
-import {
-  Callout,
-  Card,
-  Divider,
-  RadioCard,
-  Section,
-  Text,
-} from '../../../shared/ui';
+import { Callout, Card, RadioCard, Section, Text } from '../../../shared/ui';
 import { useVoteText } from '../hooks/useVoteText';
 import type { Vote } from '../types';
 
@@ -91,11 +84,11 @@ export function OptionList({ vote }: { vote: Vote }) {
   const { getOptionLabel } = useVoteText();
   return (
     <Section title={t('ballot.options')}>
-      <Card className="gap-3">
+      <Card className="gap-2">
         {vote.options.map((option, index) => (
-          <View key={option.id} className="gap-3">
-            {index > 0 && <Divider />}
-            <Text>{getOptionLabel(vote, option.id)}</Text>
+          <View key={option.id} className="flex-row gap-2">
+            <Text color="muted" className="min-w-5">{`${index + 1}.`}</Text>
+            <Text className="flex-1">{getOptionLabel(vote, option.id)}</Text>
           </View>
         ))}
       </Card>

@@ -17,7 +17,11 @@ export function ParticipationBar({ participation, isOpen }: Props) {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="label">{`${t('detail.participation')} ${format.percent(participation.percent)}`}</Text>
+        <Text variant="label">
+          {t('detail.areaVoted', {
+            percent: format.percent(participation.percent),
+          })}
+        </Text>
         <Text variant="caption">{formatBallotCount(participation)}</Text>
       </View>
       <ProgressBar

@@ -78,7 +78,7 @@ test('a progress event updates the live tally with no refetch', async () => {
   const vote = addVote({ showLiveTally: true });
   await renderVote(vote);
   await waitForSocket();
-  await screen.findByText('0 of 2 voted');
+  await screen.findByText('0 of 2 owners');
   const requestCount = server.router.getRequests('get', VOTE_PATH).length;
 
   emitProgress(vote, 2);
