@@ -1,6 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
+import { View } from 'react-native';
 import { z } from 'zod';
 import {
   FormScreen,
@@ -9,7 +10,7 @@ import {
   useZodForm,
 } from '../../../shared/forms';
 import { useTranslation } from '../../../shared/i18n';
-import { ListRow, RowGroup, useConfirm } from '../../../shared/ui';
+import { IconTile, RowGroup, Text, useConfirm } from '../../../shared/ui';
 import { CURRENT_PASSWORD_INPUT_PROPS, passwordSchema } from '../../auth';
 import { useDeleteAccount } from '../queries';
 
@@ -52,13 +53,15 @@ export function DeleteAccountScreen() {
     >
       <RowGroup>
         {CONSEQUENCES.map(({ key, icon, tone }) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            tone={tone}
-            title={t(`deleteAccount.${key}.title`)}
-            subtitle={t(`deleteAccount.${key}.message`)}
-          />
+          <View key={key} className="flex-row gap-3 px-4 py-3">
+            <IconTile icon={icon} tone={tone} />
+            <View className="flex-1">
+              <Text weight="medium">{t(`deleteAccount.${key}.title`)}</Text>
+              <Text variant="secondary">
+                {t(`deleteAccount.${key}.message`)}
+              </Text>
+            </View>
+          </View>
         ))}
       </RowGroup>
       <RowGroup>

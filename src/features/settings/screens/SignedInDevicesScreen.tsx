@@ -5,7 +5,6 @@ import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
-  Badge,
   ListRow,
   QueryView,
   RowGroup,
@@ -18,12 +17,10 @@ import { useActiveSessions } from '../queries';
 function DeviceRow({
   platform,
   isCurrent,
-  createdAt,
   lastUsedAt,
 }: Schemas['ActiveSession']) {
   const { t } = useTranslation('settings');
   const format = useFormat();
-  const signedInText = t('devices.signedIn', { date: format.date(createdAt) });
   return (
     <ListRow
       icon={Smartphone}
@@ -31,10 +28,9 @@ function DeviceRow({
       title={t(`devices.platforms.${platform ?? 'unknown'}`)}
       subtitle={
         isCurrent
-          ? signedInText
-          : `${signedInText}\n${t('devices.lastUsed', { date: format.date(lastUsedAt) })}`
+          ? t('devices.current')
+          : t('devices.lastUsed', { date: format.date(lastUsedAt) })
       }
-      trailing={isCurrent && <Badge tone="info" label={t('devices.current')} />}
     />
   );
 }

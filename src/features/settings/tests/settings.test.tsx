@@ -103,7 +103,7 @@ describe('biometric unlock', () => {
     await renderApp({ route: ['Settings'], device: { biometryType: null } });
 
     expect(
-      await screen.findByText(/Set up face or fingerprint recognition/),
+      await screen.findByText('No face or fingerprint is set up'),
     ).toBeOnTheScreen();
     expect(await findSwitch('Biometric unlock')).toHaveProp('disabled', true);
   });

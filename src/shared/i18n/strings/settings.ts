@@ -20,9 +20,8 @@ export const en = {
   },
   biometrics: {
     title: 'Biometric unlock',
-    description: 'Use your face or fingerprint when Madang starts',
-    unavailable:
-      "Set up face or fingerprint recognition in your phone's settings first",
+    description: 'When Madang starts',
+    unavailable: 'No face or fingerprint is set up',
     notEnabled: "Biometric unlock wasn't turned on",
   },
   display: {
@@ -49,7 +48,6 @@ export const en = {
       unknown: 'Other device',
     },
     current: 'This device',
-    signedIn: 'Signed in {{date}}',
     lastUsed: 'Last used {{date}}',
     footer:
       "If you don't recognize a device, sign it out and change your password.",
@@ -102,8 +100,8 @@ export const ko: Translation<typeof en> = {
   },
   biometrics: {
     title: '생체 인증',
-    description: '앱을 시작할 때 얼굴이나 지문으로 인증합니다',
-    unavailable: '휴대폰 설정에서 얼굴이나 지문을 먼저 등록해 주세요',
+    description: '앱을 시작할 때 사용',
+    unavailable: '등록된 얼굴이나 지문 없음',
     notEnabled: '생체 인증을 켜지 못했습니다',
   },
   display: {
@@ -129,10 +127,9 @@ export const ko: Translation<typeof en> = {
       unknown: '기타 기기',
     },
     current: '현재 기기',
-    signedIn: '로그인: {{date}}',
     lastUsed: '최근 사용: {{date}}',
     footer: '모르는 기기가 있다면 로그아웃한 뒤 비밀번호를 변경해 주세요.',
-    signOutOthers: '다른 기기에서 로그아웃',
+    signOutOthers: '다른 기기 로그아웃',
     signOutMessage: '이 기기를 제외한 모든 기기에서 로그아웃됩니다.',
     signOutAction: '모두 로그아웃',
     signedOut: '다른 기기에서 로그아웃했습니다',
