@@ -27,3 +27,7 @@ export function toPage<Item>(items: Item[]): {
 } {
   return { items, nextCursor: null };
 }
+
+export function toCountedPage<Item>(items: Item[]) {
+  return { ...toPage(items), totalCount: items.length };
+}
