@@ -6,8 +6,12 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BoardScreen } from '../../features/board';
+import { CalendarScreen } from '../../features/calendar';
+import { HomeScreen } from '../../features/home';
 import { MessagesHeaderButton } from '../../features/messages';
-import { useUnreadNoticeCount } from '../../features/notices';
+import { MoreScreen } from '../../features/more';
+import { NoticesScreen, useUnreadNoticeCount } from '../../features/notices';
 import { useTranslation } from '../../shared/i18n';
 import type { TabParamList } from '../../shared/navigation';
 import {
@@ -15,7 +19,6 @@ import {
   TabHeaderActionsContext,
   useTheme,
 } from '../../shared/ui';
-import { tabScreens } from './tabScreens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,11 +31,31 @@ const LABEL_STYLE = {
 } as const;
 
 const TABS = [
-  { name: 'Home', labelKey: 'tabs.home', Glyph: House },
-  { name: 'Notices', labelKey: 'tabs.notices', Glyph: Megaphone },
-  { name: 'Board', labelKey: 'tabs.board', Glyph: Newspaper },
-  { name: 'Calendar', labelKey: 'tabs.calendar', Glyph: CalendarDays },
-  { name: 'More', labelKey: 'tabs.more', Glyph: LayoutGrid },
+  { name: 'Home', component: HomeScreen, labelKey: 'tabs.home', Glyph: House },
+  {
+    name: 'Notices',
+    component: NoticesScreen,
+    labelKey: 'tabs.notices',
+    Glyph: Megaphone,
+  },
+  {
+    name: 'Board',
+    component: BoardScreen,
+    labelKey: 'tabs.board',
+    Glyph: Newspaper,
+  },
+  {
+    name: 'Calendar',
+    component: CalendarScreen,
+    labelKey: 'tabs.calendar',
+    Glyph: CalendarDays,
+  },
+  {
+    name: 'More',
+    component: MoreScreen,
+    labelKey: 'tabs.more',
+    Glyph: LayoutGrid,
+  },
 ] as const;
 
 export function TabNavigator() {
@@ -50,7 +73,6 @@ export function TabNavigator() {
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: LABEL_STYLE,
           tabBarBadgeStyle: {
-            end: -10,
             backgroundColor: colors.destructive,
             color: colors.destructiveForeground,
             fontSize: 12,
@@ -65,31 +87,28 @@ export function TabNavigator() {
           },
         }}
       >
-        {TABS.map(({ name, labelKey, Glyph }) => {
-          const component = tabScreens[name];
+        {TABS.map(({ name, component, labelKey, Glyph }) => {
           const label = t(labelKey);
           const count = name === 'Notices' ? unreadNoticeCount : 0;
           return (
-            component && (
-              <Tab.Screen
-                key={name}
-                name={name}
-                component={component}
-                options={{
-                  title: label,
-                  tabBarAccessibilityLabel:
-                    count > 0 ? t('labelWithCount', { label, count }) : label,
-                  tabBarBadge: count > 0 ? formatBadgeCount(count) : undefined,
-                  tabBarIcon: ({ color, focused }) => (
-                    <Glyph
-                      color={color}
-                      size={23}
-                      strokeWidth={focused ? 2.3 : 1.9}
-                    />
-                  ),
-                }}
-              />
-            )
+            <Tab.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{
+                title: label,
+                tabBarAccessibilityLabel:
+                  count > 0 ? t('labelWithCount', { label, count }) : label,
+                tabBarBadge: count > 0 ? formatBadgeCount(count) : undefined,
+                tabBarIcon: ({ color, focused }) => (
+                  <Glyph
+                    color={color}
+                    size={23}
+                    strokeWidth={focused ? 2.3 : 1.9}
+                  />
+                ),
+              }}
+            />
           );
         })}
       </Tab.Navigator>

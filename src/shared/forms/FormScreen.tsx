@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../i18n';
 import { Button, Callout, Screen, ScreenScroll, useConfirm } from '../ui';
 import { useFormSubmit } from './useFormSubmit';
+import { useSystemBackLock } from './useSystemBackLock';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -45,6 +46,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   const [pressedButton, setPressedButton] = useState<'primary' | 'secondary'>(
     'primary',
   );
+
+  useSystemBackLock(isSubmitting);
 
   usePreventRemove(isDirty || hasUnsavedChanges, async ({ data }) => {
     const canLeave =
@@ -100,7 +103,12 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
 
   return (
-    <Screen title={title} actions={actions} footer={footer}>
+    <Screen
+      isBackDisabled={isSubmitting}
+      title={title}
+      actions={actions}
+      footer={footer}
+    >
       <ScreenScroll>
         <View className="gap-5">{children}</View>
       </ScreenScroll>

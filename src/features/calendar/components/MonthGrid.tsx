@@ -51,6 +51,7 @@ export function MonthGrid(gridState: GridState) {
           role="heading"
           aria-live="polite"
           variant="title"
+          maxFontSizeMultiplier={1.3}
           className="flex-1"
         >
           {format.month(selectedDate)}

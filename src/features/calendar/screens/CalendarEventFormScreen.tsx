@@ -17,9 +17,8 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { useBuilding } from '../../../shared/session';
 import {
   DateTimeField,
-  QueryView,
+  QueryScreen,
   RowGroup,
-  Screen,
   SegmentedControl,
   Text,
   useToast,
@@ -84,23 +83,20 @@ function EditEventForm({ eventId }: { eventId: string }) {
   const { updateEvent } = useEventActions();
   const query = useCalendarEvent(eventId);
 
-  if (!query.data) {
-    return (
-      <Screen title={t('editEvent')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
   return (
-    <EventForm
-      title={t('editEvent')}
-      canChooseSource={false}
-      initialValues={convertToFormValues(query.data, timeZone)}
-      onSubmit={async values => {
-        await updateEvent(eventId, values);
-        navigation.goBack();
-      }}
-    />
+    <QueryScreen title={t('editEvent')} query={query}>
+      {event => (
+        <EventForm
+          title={t('editEvent')}
+          canChooseSource={false}
+          initialValues={convertToFormValues(event, timeZone)}
+          onSubmit={async values => {
+            await updateEvent(eventId, values);
+            navigation.goBack();
+          }}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -20,6 +20,7 @@ export function BuildingSwitcher() {
   const showActionSheet = useActionSheet();
   const { approvedMemberships, selectBuilding } = useSession();
   const { buildingId, name } = useBuilding();
+  const isLongName = name.length > LONG_NAME_LENGTH;
 
   async function chooseBuilding() {
     const choice = await showActionSheet({
@@ -54,8 +55,8 @@ export function BuildingSwitcher() {
       </Text>
       <View className="flex-row items-center gap-1">
         <Text
-          variant={name.length > LONG_NAME_LENGTH ? 'title' : 'tabTitle'}
-          numberOfLines={2}
+          variant={isLongName ? 'title' : 'tabTitle'}
+          numberOfLines={isLongName ? 2 : 1}
           maxFontSizeMultiplier={1.4}
           className="shrink"
         >

@@ -18,7 +18,7 @@ export function WelcomeCard() {
     <Card tone="primary" className="overflow-hidden">
       <View className="flex-row items-end gap-2">
         <View className="flex-1 pb-4">
-          <Text variant="title" color="onPrimary" numberOfLines={2}>
+          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.3}>
             {t('greeting', { name: user.name })}
           </Text>
           <Text variant="secondary" color="onPrimary">

@@ -11,7 +11,6 @@ import { useTranslation } from '../../../shared/i18n';
 import { useBuilding, useSession } from '../../../shared/session';
 import {
   Avatar,
-  Badge,
   Card,
   ListRow,
   RowGroup,
@@ -34,10 +33,7 @@ export function MoreScreen() {
           <Avatar name={user.name} size="lg" />
           <View className="flex-1">
             <Text variant="heading">{user.name}</Text>
-            <Text variant="secondary">{building.name}</Text>
-          </View>
-          <View>
-            <Badge tone="info" label={t(`common:roles.${building.role}`)} />
+            <Text variant="secondary">{`${t(`common:roles.${building.role}`)} · ${building.name}`}</Text>
           </View>
         </Card>
         <OutboxLink />

@@ -89,3 +89,12 @@ test('a refusal without a field is shown, and the input stays', async () => {
   expect(await screen.findByText('The calendar is full.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fire drill');
 });
+
+test('the form cannot be left while its request is pending', async () => {
+  server.router.handle('post', EVENTS_PATH, () => new Promise(() => {}));
+  await openFilledForm();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+});

@@ -44,11 +44,7 @@ export function ListRow({
         <Text weight="medium" color={isDestructive ? 'destructive' : 'default'}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
       {value ? (
         <Text

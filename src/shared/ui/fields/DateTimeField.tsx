@@ -56,9 +56,9 @@ export function DateTimeField({
 
   return (
     <FieldFrame {...fieldProps}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <FieldButton
-          className="flex-[4]"
+          className="max-w-full grow"
           label={t('fields.date', { label })}
           text={value ? format.shortDate(value) : t('fields.chooseDate')}
           isPlaceholder={!value}
@@ -68,7 +68,7 @@ export function DateTimeField({
         />
         {value && mode === 'datetime' && (
           <FieldButton
-            className="flex-[3]"
+            className="min-w-32"
             label={t('fields.time', { label })}
             text={format.time(value)}
             hasError={hasError}

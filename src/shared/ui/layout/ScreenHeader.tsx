@@ -18,6 +18,7 @@ export interface ScreenHeaderProps {
   /** Replaces the title and subtitle. */
   titleSlot?: ReactNode;
   actions?: ReactNode;
+  isBackDisabled?: boolean;
 }
 
 export function ScreenHeader({
@@ -26,6 +27,7 @@ export function ScreenHeader({
   variant = 'detail',
   titleSlot,
   actions,
+  isBackDisabled,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
@@ -48,6 +50,7 @@ export function ScreenHeader({
         <IconButton
           icon={ArrowLeft}
           label={t('back')}
+          isDisabled={isBackDisabled}
           onPress={navigation.goBack}
         />
       )}

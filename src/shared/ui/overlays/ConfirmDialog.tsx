@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { useTranslation } from '../../i18n';
@@ -29,10 +29,8 @@ export function ConfirmDialog({
 }: ConfirmRequest & { onResult: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const width = Math.min(
-    MAX_WIDTH,
-    useWindowDimensions().width - 2 * SCREEN_MARGIN,
-  );
+  const windowSize = useWindowDimensions();
+  const width = Math.min(MAX_WIDTH, windowSize.width - 2 * SCREEN_MARGIN);
   const cancel = () => onResult(false);
   return (
     <Dialog.Container
@@ -45,14 +43,18 @@ export function ConfirmDialog({
       <View
         role="alertdialog"
         aria-modal
-        className="gap-5 rounded-3xl bg-card p-5"
+        className="gap-5 rounded-3xl border border-border bg-card p-5"
       >
-        <View className="gap-2">
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ maxHeight: windowSize.height / 2 }}
+          contentContainerClassName="gap-2"
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
-        </View>
+        </ScrollView>
         <View className="gap-2">
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
