@@ -36,7 +36,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
         navigation.navigate('NoticeDetail', { noticeId: notice.id })
       }
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
         <NoticeBadges notice={notice} />
         <View className="flex-row items-center gap-2">
           {notice.pinned && <Icon icon={Pin} size={14} color="muted" />}

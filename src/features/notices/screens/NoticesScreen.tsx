@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,9 +6,9 @@ import { View } from 'react-native';
 import { useTranslation } from '../../../shared/i18n';
 import { useBuilding } from '../../../shared/session';
 import {
+  Chip,
   FilterChips,
   FloatingActionButton,
-  IconButton,
   ListToolbar,
   PagedList,
   Screen,
@@ -65,8 +64,7 @@ export function NoticesScreen() {
       title={t('title')}
       actions={
         isManager && (
-          <IconButton
-            icon={FilePen}
+          <Chip
             label={t('drafts.title')}
             onPress={() => navigation.navigate('NoticeDrafts')}
           />

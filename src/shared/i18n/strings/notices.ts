@@ -114,8 +114,8 @@ export const ko: Translation<typeof en> = {
     author: '관리사무소',
     edited: '수정됨',
     share: '공유',
-    openCalendar: '캘린더에서 보기',
-    calendarPending: '게시하면 캘린더에 표시됩니다',
+    openCalendar: '일정에서 보기',
+    calendarPending: '게시하면 일정에 표시됩니다',
     truncated:
       '앞부분만 저장되어 있습니다. 인터넷에 연결하면 전체 내용을 볼 수 있습니다.',
     seenBy: '{{total}}명 중 {{seen}}명 읽음',
@@ -134,7 +134,7 @@ export const ko: Translation<typeof en> = {
     images: '사진',
     eventStart: '시작 일시 (선택)',
     eventEnd: '종료 일시 (선택)',
-    eventHint: '모든 입주자의 캘린더에 일정이 추가됩니다.',
+    eventHint: '모든 입주자의 일정에 추가됩니다.',
     endBeforeStart: '종료 일시는 시작 일시보다 빠를 수 없습니다.',
     pinHint: '최대 3개까지 고정할 수 있습니다.',
     saveDraft: '임시저장',
@@ -143,7 +143,7 @@ export const ko: Translation<typeof en> = {
   confirmNotify: { title: '입주자에게 다시 알릴까요?', action: '알림 보내기' },
   confirmDelete: {
     title: '공지를 삭제할까요?',
-    published: '모든 입주자의 공지 목록과 캘린더에서 사라집니다.',
+    published: '모든 입주자의 공지 목록과 일정에서 사라집니다.',
     draft: '삭제한 글은 되돌릴 수 없습니다.',
   },
   toasts: {
