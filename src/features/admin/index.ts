@@ -1,0 +1,14 @@
+export { AdminScreen } from './screens/AdminScreen';
+export { AuditLogScreen } from './screens/AuditLogScreen';
+export { BuildingDetailsScreen } from './screens/BuildingDetailsScreen';
+export { MemberDetailScreen } from './screens/MemberDetailScreen';
+export { MemberListScreen } from './screens/MemberListScreen';
+export { OwnerFormScreen } from './screens/OwnerFormScreen';
+export { OwnerLinkScreen } from './screens/OwnerLinkScreen';
+export { OwnerMergeScreen } from './screens/OwnerMergeScreen';
+export { OwnersScreen } from './screens/OwnersScreen';
+export { OwnUnitsScreen } from './screens/OwnUnitsScreen';
+export { PendingMembersScreen } from './screens/PendingMembersScreen';
+export { UnitFormScreen } from './screens/UnitFormScreen';
+export { UnitImportScreen } from './screens/UnitImportScreen';
+export { UnitsScreen } from './screens/UnitsScreen';
