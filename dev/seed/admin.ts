@@ -1,4 +1,5 @@
 import type { LocalFile } from '../../src/shared/services';
+import { createRegisterFile } from '../fakes/registerFile';
 import { CAST, type CastKey } from './cast';
 import type { SeedContext } from './context';
 
@@ -56,16 +57,6 @@ function listOwnerCells(unitNumber: string, unitIndex: number): string[] {
   }
   const surname = SURNAMES[unitIndex % SURNAMES.length];
   return [`${surname}${GIVEN_NAMES[unitIndex % GIVEN_NAMES.length]},,1`];
-}
-
-export function createRegisterFile(lines: string[]): LocalFile {
-  const bytes = Buffer.from(lines.join('\n'));
-  return {
-    uri: `data:text/csv;base64,${bytes.toString('base64')}`,
-    name: 'unit-register.csv',
-    mimeType: 'text/csv',
-    sizeBytes: bytes.length,
-  };
 }
 
 function buildRegister(): LocalFile {

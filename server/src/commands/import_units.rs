@@ -1,8 +1,8 @@
 //! `madang-server import-units`
 
-use std::path::PathBuf;
+use std::{path::PathBuf, process};
 
-use anyhow::{Context, anyhow, ensure};
+use anyhow::{Context, anyhow};
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -39,6 +39,10 @@ pub async fn run(
             error => error.into(),
         })?;
     print_json(&report)?;
-    ensure!(report.errors.is_empty(), "{} has errors; nothing was imported", file.display());
+    if !report.errors.is_empty() {
+        // An invalid file is an expected result, so it gets no error chain or backtrace.
+        eprintln!("{} has errors; nothing was imported", file.display());
+        process::exit(1);
+    }
     Ok(())
 }

@@ -1,4 +1,19 @@
-import { AdminScreen, AuditLogScreen, BuildingDetailsScreen, MemberDetailScreen, MemberListScreen, OwnerFormScreen, OwnerLinkScreen, OwnerMergeScreen, OwnersScreen, OwnUnitsScreen, PendingMembersScreen, UnitFormScreen, UnitImportScreen, UnitsScreen } from '../../features/admin';
+import {
+  AdminScreen,
+  AuditLogScreen,
+  BuildingDetailsScreen,
+  MemberDetailScreen,
+  MemberListScreen,
+  OwnerFormScreen,
+  OwnerLinkScreen,
+  OwnerMergeScreen,
+  OwnersScreen,
+  OwnUnitsScreen,
+  PendingMembersScreen,
+  UnitFormScreen,
+  UnitImportScreen,
+  UnitsScreen,
+} from '../../features/admin';
 import type { StackScreens } from '../../shared/navigation';
 
 export const adminScreens: StackScreens = {

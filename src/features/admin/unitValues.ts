@@ -28,13 +28,19 @@ export function parseArea(text: string): number | null {
 export function parseShare(text: string): Share | null {
   const compact = compactText(text).replace(/^(\d+)분의(\d+)$/, '$2/$1');
   const share = parseFraction(compact) ?? parseDecimal(compact);
-  const isValid = share !== null && share.numerator > 0 && share.numerator <= share.denominator && share.denominator <= MAX_DENOMINATOR;
+  const isValid =
+    share !== null &&
+    share.numerator > 0 &&
+    share.numerator <= share.denominator &&
+    share.denominator <= MAX_DENOMINATOR;
   return isValid ? share : null;
 }
 
 function parseFraction(text: string): Share | null {
   const match = /^(\d+)\/(\d+)$/.exec(text);
-  return match && { numerator: Number(match[1]), denominator: Number(match[2]) };
+  return (
+    match && { numerator: Number(match[1]), denominator: Number(match[2]) }
+  );
 }
 
 function parseDecimal(text: string): Share | null {
@@ -54,5 +60,7 @@ export function isWholeShare({ numerator, denominator }: Share): boolean {
 }
 
 export function formatShare(share: Share): string {
-  return isWholeShare(share) ? '100%' : `${share.numerator}/${share.denominator}`;
+  return isWholeShare(share)
+    ? '100%'
+    : `${share.numerator}/${share.denominator}`;
 }

@@ -1,5 +1,6 @@
 import * as admin from './strings/admin';
 import * as assistant from './strings/assistant';
+import * as auditLog from './strings/auditLog';
 import * as auth from './strings/auth';
 import * as board from './strings/board';
 import * as calendar from './strings/calendar';
@@ -21,6 +22,7 @@ export const resources = {
   en: {
     admin: admin.en,
     assistant: assistant.en,
+    auditLog: auditLog.en,
     auth: auth.en,
     board: board.en,
     calendar: calendar.en,
@@ -41,6 +43,7 @@ export const resources = {
   ko: {
     admin: admin.ko,
     assistant: assistant.ko,
+    auditLog: auditLog.ko,
     auth: auth.ko,
     board: board.ko,
     calendar: calendar.ko,

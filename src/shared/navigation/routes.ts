@@ -87,6 +87,12 @@ export type RootStackParamList = {
   Units: undefined;
   UnitForm: { unitId?: string };
   UnitImport: undefined;
+  Owners: undefined;
+  OwnerForm: { ownerId: string };
+  /** `name` is the initial search text. */
+  OwnerLink: { membershipId: string; name: string };
+  OwnerMerge: { ownerId: string; name: string };
+  OwnUnits: undefined;
   BuildingDetails: undefined;
   AuditLog: undefined;
 };

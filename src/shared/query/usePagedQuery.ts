@@ -19,6 +19,7 @@ interface PagedQueryOptions<ItemPage> {
     signal: AbortSignal,
   ) => Promise<ItemPage>;
   enabled?: boolean;
+  staleTime?: number;
   /** Keeps the previous key's items on screen while a new search or filter loads. */
   keepsPreviousItems?: boolean;
   meta?: QueryMeta;

@@ -15,12 +15,12 @@ impl Problem {
 /// Returns the column's name and examples of its values.
 fn get_english_terms(column: Column) -> (&'static str, &'static str) {
     match column {
-        Column::Wing => ("wing", "A, or - for no wing"),
-        Column::Number => ("unit number", "101 or B201-1"),
-        Column::Floor => ("floor", "3, 3F or B2"),
-        Column::Area => ("exclusive area", "84.9712, above 0 and with at most 4 decimals"),
+        Column::Wing => ("wing", "a name such as A, or - for no wing"),
+        Column::Number => ("unit number", "a number such as 101 or B201-1"),
+        Column::Floor => ("floor", "a floor such as 3, 3F or B2"),
+        Column::Area => ("exclusive area", "a number above 0 with at most 4 decimals"),
         Column::Owner | Column::OwnerReference => ("owner", "one name of at most 100 characters"),
-        Column::Share => ("share", "1/2, 50% or 0.5"),
+        Column::Share => ("share", "a share such as 1/2, 50% or 0.5"),
     }
 }
 
@@ -43,7 +43,7 @@ fn describe_in_english(problem: &Problem) -> String {
         Problem::MissingValue(Column::Wing) => "The wing is empty, but the row above has one. Fill it in, or write - for no wing. For merged cells, use the XLSX file.".into(),
         Problem::MissingValue(Column::Share) => "The share is empty. Give each co-owner a share, such as 1/2.".into(),
         Problem::MissingValue(column) => format!("The {} is empty. Fill it in. For merged cells, use the XLSX file.", get_name(column)),
-        Problem::InvalidValue { column, value } => format!("“{value}” isn't a valid {}. Write {}.", get_name(column), get_examples(column)),
+        Problem::InvalidValue { column, value } => format!("“{value}” isn't a valid {}. Use {}.", get_name(column), get_examples(column)),
         Problem::ConvertedToDate { column, value } => format!("The spreadsheet converted the {} to a date (“{value}”). Format the column as Text and type it again.", get_name(column)),
         Problem::AmbiguousArea { value } => format!("The area “{value}” is ambiguous, because other areas use a decimal comma. Use a decimal point in every area."),
         Problem::ConflictingUnit { column, first_row } => format!("This is the same unit as row {first_row}, with a different {}. Correct one of the two rows.", get_name(column)),

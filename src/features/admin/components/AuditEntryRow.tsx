@@ -25,27 +25,51 @@ export function AuditEntryRow({ entry }: { entry: Schemas['AuditLogEntry'] }) {
   const { action, subject, details } = entry;
   const category = CATEGORIES.find(({ pattern }) => pattern.test(action));
   const member = entry.memberName ?? t('common:deletedUser');
-  const actor = entry.isCommandLine ? t('commandLine') : (entry.actorName ?? t('common:deletedUser'));
+  const actor = entry.isCommandLine
+    ? t('commandLine')
+    : (entry.actorName ?? t('common:deletedUser'));
   const isCompanyCleared = action === 'memberCompanyChanged' && subject === '';
 
   function describeDetails(): string {
     if (action === 'registerImported') {
-      return t('importCounts', { added: details.addedUnitCount, changed: details.changedUnitCount });
+      return t('importCounts', {
+        added: details.addedUnitCount,
+        changed: details.changedUnitCount,
+      });
     }
     if (typeof details.area === 'number') {
-      const areas = new Set([details.previousArea ?? details.area, details.area]);
+      const areas = new Set([
+        details.previousArea ?? details.area,
+        details.area,
+      ]);
       return [...areas].map(area => format.area(Number(area))).join(' → ');
     }
     const { owners, previousName, voteTitle, reason } = details;
-    return [owners, previousName && `${previousName} → ${subject}`, voteTitle, reason].filter(Boolean).join(' · ');
+    return [
+      owners,
+      previousName && `${previousName} → ${subject}`,
+      voteTitle,
+      reason,
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return (
     <ListRow
       icon={category?.icon ?? Building}
       tone={category?.tone ?? 'neutral'}
-      title={isCompanyCleared ? t('companyCleared', { member }) : t(`actions.${action}`, { member, subject })}
-      subtitle={[`${actor} · ${format.time(entry.createdAt)}`, describeDetails()].filter(Boolean).join('\n')}
+      title={
+        isCompanyCleared
+          ? t('companyCleared', { member })
+          : t(`actions.${action}`, { member, subject })
+      }
+      subtitle={[
+        `${actor} · ${format.time(entry.createdAt)}`,
+        describeDetails(),
+      ]
+        .filter(Boolean)
+        .join('\n')}
     />
   );
 }

@@ -21,14 +21,36 @@ export function CompanyPicker({ requestedName, onPick }: CompanyPickerProps) {
 
   return (
     <>
-      <SearchField placeholder={t('member.searchCompanies')} onSearch={setSearch} />
+      <SearchField
+        placeholder={t('member.searchCompanies')}
+        onSearch={setSearch}
+      />
       <SearchResults query={query} hasRows>
-        {search === '' && <ListRow icon={Ban} tone="neutral" title={t('member.noCompany')} hasChevron={false} onPress={() => onPick(null)} />}
+        {search === '' && (
+          <ListRow
+            icon={Ban}
+            tone="neutral"
+            title={t('member.noCompany')}
+            hasChevron={false}
+            onPress={() => onPick(null)}
+          />
+        )}
         {newName !== null && !items.some(({ name }) => name === newName) && (
-          <ListRow icon={Plus} title={t('member.createCompany', { name: newName })} hasChevron={false} onPress={() => onPick({ id: null, name: newName })} />
+          <ListRow
+            icon={Plus}
+            title={t('member.createCompany', { name: newName })}
+            hasChevron={false}
+            onPress={() => onPick({ id: null, name: newName })}
+          />
         )}
         {items.map(({ id, name }) => (
-          <ListRow key={id} leading={<Avatar name={name} shape="square" />} title={name} hasChevron={false} onPress={() => onPick({ id, name })} />
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} shape="square" />}
+            title={name}
+            hasChevron={false}
+            onPress={() => onPick({ id, name })}
+          />
         ))}
       </SearchResults>
     </>

@@ -16,14 +16,25 @@ export function JoinCodeCard({ building }: { building: Schemas['Building'] }) {
   const rotate = useRotateJoinCode();
 
   function shareCode() {
-    const invitation = t('building.invitation', { building: building.name, code: building.joinCode });
+    const invitation = t('building.invitation', {
+      building: building.name,
+      code: building.joinCode,
+    });
     share.shareText(invitation).catch(toast.showError);
   }
 
   async function rotateCode() {
-    const isConfirmed = await confirm({ title: t('building.rotateTitle'), message: t('building.rotateMessage'), confirmLabel: t('building.rotateConfirm'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('building.rotateTitle'),
+      message: t('building.rotateMessage'),
+      confirmLabel: t('building.rotateConfirm'),
+      isDestructive: true,
+    });
     if (isConfirmed) {
-      rotate.mutate(undefined, { onSuccess: () => toast.show(t('building.rotated')), onError: error => toast.showError(error) });
+      rotate.mutate(undefined, {
+        onSuccess: () => toast.show(t('building.rotated')),
+        onError: error => toast.showError(error),
+      });
     }
   }
 
@@ -31,7 +42,12 @@ export function JoinCodeCard({ building }: { building: Schemas['Building'] }) {
     <Card className="gap-4">
       <View className="items-center gap-1">
         <Text variant="overline">{t('building.joinCode')}</Text>
-        <Text variant="figure" color="primary" selectable className="tracking-widest">
+        <Text
+          variant="figure"
+          color="primary"
+          selectable
+          className="tracking-widest"
+        >
           {building.joinCode}
         </Text>
         <Text variant="secondary" className="text-center">
@@ -39,8 +55,21 @@ export function JoinCodeCard({ building }: { building: Schemas['Building'] }) {
         </Text>
       </View>
       <View className="flex-row gap-3">
-        <Button variant="secondary" className="flex-1" icon={RefreshCw} label={t('building.rotate')} isLoading={rotate.isPending} onPress={rotateCode} />
-        <Button variant="secondary" className="flex-1" icon={Share} label={t('building.share')} onPress={shareCode} />
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon={RefreshCw}
+          label={t('building.rotate')}
+          isLoading={rotate.isPending}
+          onPress={rotateCode}
+        />
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon={Share}
+          label={t('building.share')}
+          onPress={shareCode}
+        />
       </View>
     </Card>
   );

@@ -13,15 +13,23 @@ interface MemberCompanySectionProps {
   onChange: (company: CompanyChoice | null) => void;
 }
 
-export function MemberCompanySection({ company, requestedName, onChange }: MemberCompanySectionProps) {
+export function MemberCompanySection({
+  company,
+  requestedName,
+  onChange,
+}: MemberCompanySectionProps) {
   const { t } = useTranslation('admin');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function getSubtitle() {
     if (company) {
-      return t(company.id === null ? 'member.newCompany' : 'member.existingCompany');
+      return t(
+        company.id === null ? 'member.newCompany' : 'member.existingCompany',
+      );
     }
-    return requestedName && t('member.requestedCompany', { name: requestedName });
+    return (
+      requestedName && t('member.requestedCompany', { name: requestedName })
+    );
   }
 
   function pickCompany(choice: CompanyChoice | null) {
@@ -32,9 +40,18 @@ export function MemberCompanySection({ company, requestedName, onChange }: Membe
   return (
     <View>
       <RowGroup title={t('member.company')} footer={t('member.companyFooter')}>
-        <ListRow icon={Building} title={company?.name ?? t('member.noCompany')} subtitle={getSubtitle()} onPress={() => setIsPickerOpen(true)} />
+        <ListRow
+          icon={Building}
+          title={company?.name ?? t('member.noCompany')}
+          subtitle={getSubtitle()}
+          onPress={() => setIsPickerOpen(true)}
+        />
       </RowGroup>
-      <Sheet isOpen={isPickerOpen} title={t('member.chooseCompany')} onClose={() => setIsPickerOpen(false)}>
+      <Sheet
+        isOpen={isPickerOpen}
+        title={t('member.chooseCompany')}
+        onClose={() => setIsPickerOpen(false)}
+      >
         <CompanyPicker requestedName={requestedName} onPick={pickCompany} />
       </Sheet>
     </View>

@@ -14,18 +14,36 @@ interface MemberOwnerSectionProps {
   onUnlink: () => void;
 }
 
-export function MemberOwnerSection({ membership: { id, name, ownerId }, onUnlink }: MemberOwnerSectionProps) {
+export function MemberOwnerSection({
+  membership: { id, name, ownerId },
+  onUnlink,
+}: MemberOwnerSectionProps) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
 
   return (
     <RowGroup title={t('member.ownership')} footer={t('member.linkFooter')}>
       {ownerId === null ? (
-        <ListRow icon={Link} tone="highlight" title={t('member.link')} onPress={() => navigation.navigate('OwnerLink', { membershipId: id, name })} />
+        <ListRow
+          icon={Link}
+          tone="highlight"
+          title={t('member.link')}
+          onPress={() =>
+            navigation.navigate('OwnerLink', { membershipId: id, name })
+          }
+        />
       ) : (
         <LinkedOwnerRow ownerId={ownerId} />
       )}
-      {ownerId !== null && <ListRow icon={Unlink} tone="neutral" title={t('member.unlink')} hasChevron={false} onPress={onUnlink} />}
+      {ownerId !== null && (
+        <ListRow
+          icon={Unlink}
+          tone="neutral"
+          title={t('member.unlink')}
+          hasChevron={false}
+          onPress={onUnlink}
+        />
+      )}
     </RowGroup>
   );
 }

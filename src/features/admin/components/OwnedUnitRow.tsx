@@ -12,5 +12,13 @@ interface OwnedUnitRowProps {
 
 export function OwnedUnitRow({ unit, onPress }: OwnedUnitRowProps) {
   const { formatUnit, formatFloorAndArea } = useRegisterFormat();
-  return <ListRow icon={DoorClosed} title={formatUnit(unit)} subtitle={formatFloorAndArea(unit)} value={formatShare(unit.share)} onPress={onPress} />;
+  return (
+    <ListRow
+      icon={DoorClosed}
+      title={formatUnit(unit)}
+      subtitle={formatFloorAndArea(unit)}
+      value={formatShare(unit.share)}
+      onPress={onPress}
+    />
+  );
 }

@@ -27,13 +27,27 @@ export function OwnerPicker({ excludedIds, onPick }: OwnerPickerProps) {
 
   return (
     <>
-      <SearchField placeholder={t('unitForm.searchOwners')} onSearch={setSearch} />
+      <SearchField
+        placeholder={t('unitForm.searchOwners')}
+        onSearch={setSearch}
+      />
       <SearchResults query={query} hasRows={search !== '' || owners.length > 0}>
         {search !== '' && (
-          <ListRow icon={Plus} title={t('unitForm.createOwner', { name: search })} hasChevron={false} onPress={() => onPick({ ownerId: null, ownerName: search })} />
+          <ListRow
+            icon={Plus}
+            title={t('unitForm.createOwner', { name: search })}
+            hasChevron={false}
+            onPress={() => onPick({ ownerId: null, ownerName: search })}
+          />
         )}
         {owners.map(({ id, name, units }) => (
-          <ListRow key={id} title={name} subtitle={formatOwnedUnits(units)} hasChevron={false} onPress={() => onPick({ ownerId: id, ownerName: name })} />
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={formatOwnedUnits(units)}
+            hasChevron={false}
+            onPress={() => onPick({ ownerId: id, ownerName: name })}
+          />
         ))}
       </SearchResults>
     </>

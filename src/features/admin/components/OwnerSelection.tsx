@@ -2,7 +2,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 
 import { useTranslation } from '../../../shared/i18n';
-import { Button, Checkbox, ListRow, ListToolbar, PagedList, Screen, SearchField, Text } from '../../../shared/ui';
+import {
+  Button,
+  Checkbox,
+  ListRow,
+  ListToolbar,
+  PagedList,
+  Screen,
+  SearchField,
+  Text,
+} from '../../../shared/ui';
 import { useRegisterFormat } from '../hooks/useRegisterFormat';
 import { useSelection } from '../hooks/useSelection';
 import { useOwners } from '../queries';
@@ -20,7 +29,16 @@ interface OwnerSelectionProps {
 }
 
 /** A screen that picks several owner records. The selection survives a change of search text. */
-export function OwnerSelection({ title, hint, initialSearch, excludedId, hasAccount, submitLabel, isSubmitting, onSubmit }: OwnerSelectionProps) {
+export function OwnerSelection({
+  title,
+  hint,
+  initialSearch,
+  excludedId,
+  hasAccount,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+}: OwnerSelectionProps) {
   const { t } = useTranslation('admin');
   const { formatOwnedUnits } = useRegisterFormat();
   const [search, setSearch] = useState(initialSearch);
@@ -33,7 +51,11 @@ export function OwnerSelection({ title, hint, initialSearch, excludedId, hasAcco
       title={title}
       footer={
         <Button
-          label={selectedCount > 0 ? `${submitLabel} (${selectedCount})` : submitLabel}
+          label={
+            selectedCount > 0
+              ? `${submitLabel} (${selectedCount})`
+              : submitLabel
+          }
           isDisabled={selectedCount === 0}
           isLoading={isSubmitting}
           onPress={() => onSubmit(selectedIds)}
@@ -42,7 +64,11 @@ export function OwnerSelection({ title, hint, initialSearch, excludedId, hasAcco
     >
       <ListToolbar>
         <Text variant="secondary">{hint}</Text>
-        <SearchField placeholder={t('owners.search')} value={search} onSearch={setSearch} />
+        <SearchField
+          placeholder={t('owners.search')}
+          value={search}
+          onSearch={setSearch}
+        />
       </ListToolbar>
       <PagedList
         layout="rows"
@@ -56,14 +82,21 @@ export function OwnerSelection({ title, hint, initialSearch, excludedId, hasAcco
             trailing={
               <Checkbox
                 isLabelHidden
-                label={t('owners.select', { name, units: formatOwnedUnits(units) })}
+                label={t('owners.select', {
+                  name,
+                  units: formatOwnedUnits(units),
+                })}
                 isChecked={selectedIds.includes(id)}
                 onChange={() => toggleId(id)}
               />
             }
           />
         )}
-        empty={{ icon: KeyRound, title: t('owners.emptyTitle'), message: t('owners.emptyMessage') }}
+        empty={{
+          icon: KeyRound,
+          title: t('owners.emptyTitle'),
+          message: t('owners.emptyMessage'),
+        }}
         isFiltered={search !== ''}
         onClearFilters={() => setSearch('')}
       />

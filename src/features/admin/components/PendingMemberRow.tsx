@@ -13,15 +13,30 @@ interface PendingMemberRowProps {
   onPress: () => void;
 }
 
-export function PendingMemberRow({ membership, isSelected, onToggle, onPress }: PendingMemberRowProps) {
+export function PendingMemberRow({
+  membership,
+  isSelected,
+  onToggle,
+  onPress,
+}: PendingMemberRowProps) {
   const { t } = useTranslation('admin');
   const format = useFormat();
-  const { name, email, requestedCompanyName, requestedCompanyId, createdAt } = membership;
+  const { name, email, requestedCompanyName, requestedCompanyId, createdAt } =
+    membership;
 
   return (
     <View className="flex-row items-center pl-1.5">
-      <Checkbox isLabelHidden label={t('pending.select', { name })} isChecked={isSelected} onChange={onToggle} />
-      <Pressable role="button" onPress={onPress} className="flex-1 flex-row items-center gap-2 py-3 pl-0.5 pr-4 active:opacity-70">
+      <Checkbox
+        isLabelHidden
+        label={t('pending.select', { name })}
+        isChecked={isSelected}
+        onChange={onToggle}
+      />
+      <Pressable
+        role="button"
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-2 py-3 pl-0.5 pr-4 active:opacity-70"
+      >
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{name}</Text>
           {requestedCompanyName !== null && (
@@ -29,7 +44,9 @@ export function PendingMemberRow({ membership, isSelected, onToggle, onPress }: 
               <Text variant="label" className="shrink">
                 {requestedCompanyName}
               </Text>
-              {requestedCompanyId === null && <Badge tone="warning" label={t('pending.newCompany')} />}
+              {requestedCompanyId === null && (
+                <Badge tone="warning" label={t('pending.newCompany')} />
+              )}
             </View>
           )}
           <Text variant="secondary">{email}</Text>

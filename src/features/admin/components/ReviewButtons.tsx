@@ -12,12 +12,30 @@ interface ReviewButtonsProps {
   onReject: () => void;
 }
 
-export function ReviewButtons({ approveLabel, savingStatus, onApprove, onReject }: ReviewButtonsProps) {
+export function ReviewButtons({
+  approveLabel,
+  savingStatus,
+  onApprove,
+  onReject,
+}: ReviewButtonsProps) {
   const { t } = useTranslation('admin');
   return (
     <View className="flex-row gap-3">
-      <Button variant="secondary" className="flex-1" label={t('pending.reject')} isLoading={savingStatus === 'rejected'} isDisabled={savingStatus === 'approved'} onPress={onReject} />
-      <Button className="flex-1" label={approveLabel} isLoading={savingStatus === 'approved'} isDisabled={savingStatus === 'rejected'} onPress={onApprove} />
+      <Button
+        variant="secondary"
+        className="flex-1"
+        label={t('pending.reject')}
+        isLoading={savingStatus === 'rejected'}
+        isDisabled={savingStatus === 'approved'}
+        onPress={onReject}
+      />
+      <Button
+        className="flex-1"
+        label={approveLabel}
+        isLoading={savingStatus === 'approved'}
+        isDisabled={savingStatus === 'rejected'}
+        onPress={onApprove}
+      />
     </View>
   );
 }

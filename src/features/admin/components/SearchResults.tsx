@@ -9,7 +9,11 @@ interface SearchResultsProps {
 }
 
 /** The first page of matches in a picker sheet. A longer search text reaches the others. */
-export function SearchResults({ query, hasRows, children }: SearchResultsProps) {
+export function SearchResults({
+  query,
+  hasRows,
+  children,
+}: SearchResultsProps) {
   return (
     <QueryView query={query} skeleton={<RowListSkeleton />}>
       {() => hasRows && <RowGroup>{children}</RowGroup>}

@@ -14,7 +14,9 @@ export interface CompanyChoice {
 type Change = Schemas['UpdateMembershipRequest'];
 
 function buildCompanyChange(company: CompanyChoice | null): Change {
-  return company?.id === null ? { companyName: company.name } : { companyId: company?.id ?? null };
+  return company?.id === null
+    ? { companyName: company.name }
+    : { companyId: company?.id ?? null };
 }
 
 export function useMemberActions({ id, name }: Schemas['Membership']) {
@@ -37,7 +39,11 @@ export function useMemberActions({ id, name }: Schemas['Membership']) {
     });
   }
 
-  async function confirmChange(prompt: Parameters<typeof confirm>[0], change: Change, successMessage: string) {
+  async function confirmChange(
+    prompt: Parameters<typeof confirm>[0],
+    change: Change,
+    successMessage: string,
+  ) {
     if (await confirm(prompt)) {
       saveChange(change, successMessage);
     }
@@ -45,35 +51,63 @@ export function useMemberActions({ id, name }: Schemas['Membership']) {
 
   return {
     savingStatus: update.isPending ? update.variables.status : undefined,
-    approveMember: (company: CompanyChoice | null) => saveChange({ status: 'approved', ...buildCompanyChange(company) }, t('pending.approved', { count: 1 })),
-    saveCompany: (company: CompanyChoice | null) => saveChange(buildCompanyChange(company), t('member.companySaved')),
+    approveMember: (company: CompanyChoice | null) =>
+      saveChange(
+        { status: 'approved', ...buildCompanyChange(company) },
+        t('pending.approved', { count: 1 }),
+      ),
+    saveCompany: (company: CompanyChoice | null) =>
+      saveChange(buildCompanyChange(company), t('member.companySaved')),
     rejectMember: () =>
       confirmChange(
-        { title: t('pending.rejectTitle', { count: 1 }), message: t('pending.rejectMessage'), confirmLabel: t('pending.reject'), isDestructive: true },
+        {
+          title: t('pending.rejectTitle', { count: 1 }),
+          message: t('pending.rejectMessage'),
+          confirmLabel: t('pending.reject'),
+          isDestructive: true,
+        },
         { status: 'rejected' },
         t('pending.rejected', { count: 1 }),
       ),
     unlinkOwner: () =>
       confirmChange(
-        { title: t('member.unlinkTitle', { name }), message: t('member.unlinkMessage'), confirmLabel: t('member.unlinkConfirm'), isDestructive: true },
+        {
+          title: t('member.unlinkTitle', { name }),
+          message: t('member.unlinkMessage'),
+          confirmLabel: t('member.unlinkConfirm'),
+          isDestructive: true,
+        },
         { ownerIds: [] },
         t('member.unlinked'),
       ),
     promoteMember: () =>
       confirmChange(
-        { title: t('member.promoteTitle', { name }), message: t('member.promoteMessage'), confirmLabel: t('member.roleConfirm') },
+        {
+          title: t('member.promoteTitle', { name }),
+          message: t('member.promoteMessage'),
+          confirmLabel: t('member.roleConfirm'),
+        },
         { role: 'manager' },
         t('member.roleSaved'),
       ),
     demoteMember: () =>
       confirmChange(
-        { title: t('member.demoteTitle', { name }), message: t('member.demoteMessage'), confirmLabel: t('member.roleConfirm') },
+        {
+          title: t('member.demoteTitle', { name }),
+          message: t('member.demoteMessage'),
+          confirmLabel: t('member.roleConfirm'),
+        },
         { role: 'tenant' },
         t('member.roleSaved'),
       ),
     removeMember: () =>
       confirmChange(
-        { title: t('member.removeTitle', { name }), message: t('member.removeMessage'), confirmLabel: t('member.removeConfirm'), isDestructive: true },
+        {
+          title: t('member.removeTitle', { name }),
+          message: t('member.removeMessage'),
+          confirmLabel: t('member.removeConfirm'),
+          isDestructive: true,
+        },
         { status: 'removed' },
         t('member.removed'),
       ),

@@ -11,12 +11,19 @@ export function useRegisterFormat() {
   const { t } = useTranslation('admin');
   const format = useFormat();
 
-  function formatUnit({ wing, number }: Pick<Schemas['Unit'], 'wing' | 'number'>) {
-    return wing === null ? t('units.label', { number }) : t('units.labelWithWing', { wing, number });
+  function formatUnit({
+    wing,
+    number,
+  }: Pick<Schemas['Unit'], 'wing' | 'number'>) {
+    return wing === null
+      ? t('units.label', { number })
+      : t('units.labelWithWing', { wing, number });
   }
 
   function formatOwners(ownerships: Schemas['OwnershipSnapshot'][]) {
-    const labels = ownerships.map(({ ownerName, share }) => appendShare(ownerName, share));
+    const labels = ownerships.map(({ ownerName, share }) =>
+      appendShare(ownerName, share),
+    );
     return labels.join(', ') || t('units.noOwner');
   }
 
@@ -25,7 +32,10 @@ export function useRegisterFormat() {
     return labels.join(' · ') || t('owners.noUnits');
   }
 
-  function formatFloorAndArea({ floor, exclusiveArea }: Pick<Schemas['Unit'], 'floor' | 'exclusiveArea'>) {
+  function formatFloorAndArea({
+    floor,
+    exclusiveArea,
+  }: Pick<Schemas['Unit'], 'floor' | 'exclusiveArea'>) {
     return `${format.floor(floor)} · ${format.area(exclusiveArea)}`;
   }
 

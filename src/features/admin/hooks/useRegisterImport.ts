@@ -29,7 +29,10 @@ export function useRegisterImport() {
     if (result.status === 'picked') {
       const { file } = result;
       setPreview(null);
-      upload.mutate({ file, dryRun: true }, { onSuccess: report => setPreview({ file, report }) });
+      upload.mutate(
+        { file, dryRun: true },
+        { onSuccess: report => setPreview({ file, report }) },
+      );
     }
   }
 
@@ -49,5 +52,11 @@ export function useRegisterImport() {
     );
   }
 
-  return { preview, error: upload.error, isUploading: upload.isPending, chooseFile, applyFile };
+  return {
+    preview,
+    error: upload.error,
+    isUploading: upload.isPending,
+    chooseFile,
+    applyFile,
+  };
 }

@@ -5,7 +5,9 @@ export function useSelection() {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   function toggleId(id: string) {
-    setSelectedIds(ids => (ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id]));
+    setSelectedIds(ids =>
+      ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id],
+    );
   }
 
   return { selectedIds, setSelectedIds, toggleId };

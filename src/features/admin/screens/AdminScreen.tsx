@@ -14,7 +14,16 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../shared/api';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
-import { Callout, ListRow, QueryView, RowGroup, RowListSkeleton, Screen, ScreenScroll, StatTile } from '../../../shared/ui';
+import {
+  Callout,
+  ListRow,
+  QueryView,
+  RowGroup,
+  RowListSkeleton,
+  Screen,
+  ScreenScroll,
+  StatTile,
+} from '../../../shared/ui';
 import { useOpenReportCount } from '../../moderation';
 import { useBuildingDetails } from '../queries';
 
@@ -48,14 +57,27 @@ function BuildingSummary({ building }: { building: Schemas['Building'] }) {
         icon={FileUp}
         title={t('hub.setUpTitle')}
         message={t('hub.setUpMessage')}
-        action={{ label: t('import.title'), onPress: () => navigation.navigate('UnitImport') }}
+        action={{
+          label: t('import.title'),
+          onPress: () => navigation.navigate('UnitImport'),
+        }}
       />
     );
   }
   return (
     <View className="flex-row gap-3">
-      <StatTile icon={Users} label={t('hub.members')} value={format.number(building.memberCount)} caption={t('hub.pendingCount', { count: building.pendingMemberCount })} />
-      <StatTile icon={Ruler} label={t('hub.votingArea')} value={format.area(building.totalVotingArea)} caption={t('hub.unitCount', { count: building.unitCount })} />
+      <StatTile
+        icon={Users}
+        label={t('hub.members')}
+        value={format.number(building.memberCount)}
+        caption={t('hub.pendingCount', { count: building.pendingMemberCount })}
+      />
+      <StatTile
+        icon={Ruler}
+        label={t('hub.votingArea')}
+        value={format.area(building.totalVotingArea)}
+        caption={t('hub.unitCount', { count: building.unitCount })}
+      />
     </View>
   );
 }
@@ -69,27 +91,76 @@ function AdminMenu({ building }: { building: Schemas['Building'] }) {
   return (
     <>
       <RowGroup title={t('hub.reviewSection')}>
-        <ListRow icon={UserPlus} tone="warning" title={t('pending.title')} badgeCount={building.pendingMemberCount} onPress={() => navigation.navigate('PendingMembers')} />
-        <ListRow icon={Flag} tone="danger" title={t('hub.reports')} badgeCount={openReportCount} onPress={() => navigation.navigate('Reports')} />
+        <ListRow
+          icon={UserPlus}
+          tone="warning"
+          title={t('pending.title')}
+          badgeCount={building.pendingMemberCount}
+          onPress={() => navigation.navigate('PendingMembers')}
+        />
+        <ListRow
+          icon={Flag}
+          tone="danger"
+          title={t('hub.reports')}
+          badgeCount={openReportCount}
+          onPress={() => navigation.navigate('Reports')}
+        />
       </RowGroup>
       <RowGroup title={t('hub.peopleSection')}>
-        <ListRow icon={Users} title={t('members.title')} onPress={() => navigation.navigate('AdminMembers')} />
-        <ListRow icon={Building} title={t('hub.companies')} onPress={() => navigation.navigate('Directory')} />
+        <ListRow
+          icon={Users}
+          title={t('members.title')}
+          onPress={() => navigation.navigate('AdminMembers')}
+        />
+        <ListRow
+          icon={Building}
+          title={t('hub.companies')}
+          onPress={() => navigation.navigate('Directory')}
+        />
       </RowGroup>
       <RowGroup title={t('hub.registerSection')}>
-        <ListRow icon={DoorClosed} tone="success" title={t('units.title')} onPress={() => navigation.navigate('Units')} />
+        <ListRow
+          icon={DoorClosed}
+          tone="success"
+          title={t('units.title')}
+          onPress={() => navigation.navigate('Units')}
+        />
         <ListRow
           icon={KeyRound}
           tone="success"
           title={t('owners.title')}
-          subtitle={ownerCount > 0 ? t('hub.linkedOwners', { linked: linkedOwnerCount, total: ownerCount }) : null}
+          subtitle={
+            ownerCount > 0
+              ? t('hub.linkedOwners', {
+                  linked: linkedOwnerCount,
+                  total: ownerCount,
+                })
+              : null
+          }
           onPress={() => navigation.navigate('Owners')}
         />
-        <ListRow icon={FileUp} tone="success" title={t('import.title')} onPress={() => navigation.navigate('UnitImport')} />
+        <ListRow
+          icon={FileUp}
+          tone="success"
+          title={t('import.title')}
+          onPress={() => navigation.navigate('UnitImport')}
+        />
       </RowGroup>
       <RowGroup title={t('hub.buildingSection')}>
-        <ListRow icon={Info} tone="neutral" title={t('building.title')} subtitle={t('building.subtitle')} onPress={() => navigation.navigate('BuildingDetails')} />
-        <ListRow icon={ScrollText} tone="neutral" title={t('auditLog:title')} subtitle={t('auditLog:subtitle')} onPress={() => navigation.navigate('AuditLog')} />
+        <ListRow
+          icon={Info}
+          tone="neutral"
+          title={t('building.title')}
+          subtitle={t('building.subtitle')}
+          onPress={() => navigation.navigate('BuildingDetails')}
+        />
+        <ListRow
+          icon={ScrollText}
+          tone="neutral"
+          title={t('auditLog:title')}
+          subtitle={t('auditLog:subtitle')}
+          onPress={() => navigation.navigate('AuditLog')}
+        />
       </RowGroup>
     </>
   );

@@ -26,11 +26,17 @@ export function AuditLogScreen() {
         keyExtractor={entry => String(entry.id)}
         renderItem={(entry, index) => (
           <>
-            {getLocalDate(index - 1) !== getLocalDate(index) && <ListSectionHeader title={format.day(entry.createdAt)} />}
+            {getLocalDate(index - 1) !== getLocalDate(index) && (
+              <ListSectionHeader title={format.day(entry.createdAt)} />
+            )}
             <AuditEntryRow entry={entry} />
           </>
         )}
-        empty={{ icon: ScrollText, title: t('emptyTitle'), message: t('emptyMessage') }}
+        empty={{
+          icon: ScrollText,
+          title: t('emptyTitle'),
+          message: t('emptyMessage'),
+        }}
       />
     </Screen>
   );

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { TEXT_LIMITS, type Schemas } from '../../../shared/api';
-import { FormScreen, FormTextField, textSchema, useZodForm } from '../../../shared/forms';
+import {
+  FormScreen,
+  FormTextField,
+  textSchema,
+  useZodForm,
+} from '../../../shared/forms';
 import { useTranslation } from '../../../shared/i18n';
 import { QueryView, Screen, useToast } from '../../../shared/ui';
 import { JoinCodeCard } from '../components/JoinCodeCard';
@@ -35,7 +40,12 @@ function BuildingForm({ building }: { building: Schemas['Building'] }) {
   const toast = useToast();
   const update = useUpdateBuilding();
   const { name, officePhone, officeEmail, officeHours } = building;
-  const form = useZodForm(buildingSchema, { name, officePhone, officeEmail, officeHours });
+  const form = useZodForm(buildingSchema, {
+    name,
+    officePhone,
+    officeEmail,
+    officeHours,
+  });
   const { control } = form;
 
   async function saveBuilding(values: z.output<typeof buildingSchema>) {
@@ -45,12 +55,34 @@ function BuildingForm({ building }: { building: Schemas['Building'] }) {
   }
 
   return (
-    <FormScreen title={t('building.title')} form={form} submitLabel={t('common:save')} onSubmit={saveBuilding}>
+    <FormScreen
+      title={t('building.title')}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={saveBuilding}
+    >
       <JoinCodeCard building={building} />
       <FormTextField control={control} name="name" label={t('building.name')} />
-      <FormTextField control={control} name="officePhone" label={t('building.officePhone')} keyboardType="phone-pad" />
-      <FormTextField control={control} name="officeEmail" label={t('building.officeEmail')} keyboardType="email-address" autoCapitalize="none" autoCorrect={false} />
-      <FormTextField control={control} name="officeHours" label={t('building.officeHours')} hint={t('building.contactHint')} />
+      <FormTextField
+        control={control}
+        name="officePhone"
+        label={t('building.officePhone')}
+        keyboardType="phone-pad"
+      />
+      <FormTextField
+        control={control}
+        name="officeEmail"
+        label={t('building.officeEmail')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="officeHours"
+        label={t('building.officeHours')}
+        hint={t('building.contactHint')}
+      />
     </FormScreen>
   );
 }

@@ -7,19 +7,32 @@ import type { Schemas } from '../../../shared/api';
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Avatar, ListRow, QueryView, RowGroup, Screen, ScreenScroll, Text } from '../../../shared/ui';
+import {
+  Avatar,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '../../../shared/ui';
 import { MemberBadge } from '../components/MemberBadge';
 import { MemberCompanySection } from '../components/MemberCompanySection';
 import { MemberOwnerSection } from '../components/MemberOwnerSection';
 import { ReviewButtons } from '../components/ReviewButtons';
-import { useMemberActions, type CompanyChoice } from '../hooks/useMemberActions';
+import {
+  useMemberActions,
+  type CompanyChoice,
+} from '../hooks/useMemberActions';
 import { useMembership } from '../queries';
 
 interface MembershipProps {
   membership: Schemas['Membership'];
 }
 
-export function MemberDetailScreen({ route }: ScreenProps<'AdminMemberDetail'>) {
+export function MemberDetailScreen({
+  route,
+}: ScreenProps<'AdminMemberDetail'>) {
   const { t } = useTranslation('admin');
   const query = useMembership(route.params.membershipId);
 
@@ -33,7 +46,10 @@ export function MemberDetailScreen({ route }: ScreenProps<'AdminMemberDetail'>) 
   );
 }
 
-function buildCompanyChoice(id: string | null, name: string | null): CompanyChoice | null {
+function buildCompanyChoice(
+  id: string | null,
+  name: string | null,
+): CompanyChoice | null {
   return name === null ? null : { id, name };
 }
 
@@ -42,7 +58,9 @@ function MemberDetail({ membership }: MembershipProps) {
   const actions = useMemberActions(membership);
   const { status, role, requestedCompanyId, requestedCompanyName } = membership;
   // A pending member's company is saved with the approval.
-  const [pendingCompany, setPendingCompany] = useState(buildCompanyChoice(requestedCompanyId, requestedCompanyName));
+  const [pendingCompany, setPendingCompany] = useState(
+    buildCompanyChoice(requestedCompanyId, requestedCompanyName),
+  );
   const isPending = status === 'pending';
   const isApproved = status === 'approved';
   const isManager = role === 'manager';
@@ -52,21 +70,54 @@ function MemberDetail({ membership }: MembershipProps) {
       title={t('member.title')}
       footer={
         isPending && (
-          <ReviewButtons approveLabel={t('pending.approve')} savingStatus={actions.savingStatus} onApprove={() => actions.approveMember(pendingCompany)} onReject={actions.rejectMember} />
+          <ReviewButtons
+            approveLabel={t('pending.approve')}
+            savingStatus={actions.savingStatus}
+            onApprove={() => actions.approveMember(pendingCompany)}
+            onReject={actions.rejectMember}
+          />
         )
       }
     >
       <ScreenScroll>
         <MemberHeader membership={membership} />
-        {isPending && <MemberCompanySection company={pendingCompany} requestedName={requestedCompanyName} onChange={setPendingCompany} />}
-        {isApproved && (
-          <MemberCompanySection company={buildCompanyChoice(membership.companyId, membership.companyName)} requestedName={requestedCompanyName} onChange={actions.saveCompany} />
+        {isPending && (
+          <MemberCompanySection
+            company={pendingCompany}
+            requestedName={requestedCompanyName}
+            onChange={setPendingCompany}
+          />
         )}
-        {(isPending || isApproved) && !isManager && <MemberOwnerSection membership={membership} onUnlink={actions.unlinkOwner} />}
+        {isApproved && (
+          <MemberCompanySection
+            company={buildCompanyChoice(
+              membership.companyId,
+              membership.companyName,
+            )}
+            requestedName={requestedCompanyName}
+            onChange={actions.saveCompany}
+          />
+        )}
+        {(isPending || isApproved) && !isManager && (
+          <MemberOwnerSection
+            membership={membership}
+            onUnlink={actions.unlinkOwner}
+          />
+        )}
         {isApproved && (
           <RowGroup>
-            <ListRow icon={ShieldCheck} title={t(isManager ? 'member.demote' : 'member.promote')} hasChevron={false} onPress={isManager ? actions.demoteMember : actions.promoteMember} />
-            <ListRow icon={UserMinus} isDestructive title={t('member.remove')} onPress={actions.removeMember} />
+            <ListRow
+              icon={ShieldCheck}
+              title={t(isManager ? 'member.demote' : 'member.promote')}
+              hasChevron={false}
+              onPress={isManager ? actions.demoteMember : actions.promoteMember}
+            />
+            <ListRow
+              icon={UserMinus}
+              isDestructive
+              title={t('member.remove')}
+              onPress={actions.removeMember}
+            />
           </RowGroup>
         )}
       </ScreenScroll>
@@ -91,7 +142,9 @@ function MemberHeader({ membership }: MembershipProps) {
       </View>
       <View className="flex-row flex-wrap items-center justify-center gap-2">
         <MemberBadge role={membership.role} status={membership.status} />
-        <Text variant="caption">{t('member.signedUp', { date: format.date(membership.createdAt) })}</Text>
+        <Text variant="caption">
+          {t('member.signedUp', { date: format.date(membership.createdAt) })}
+        </Text>
       </View>
     </View>
   );

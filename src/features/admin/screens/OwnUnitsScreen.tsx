@@ -2,7 +2,15 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
-import { Card, EmptyState, QueryView, RowGroup, Screen, ScreenScroll, Text } from '../../../shared/ui';
+import {
+  Card,
+  EmptyState,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '../../../shared/ui';
 import { OwnedUnitRow } from '../components/OwnedUnitRow';
 import { useOwnUnits } from '../queries';
 
@@ -16,7 +24,11 @@ export function OwnUnitsScreen() {
       <QueryView query={query}>
         {({ units, votingPower, totalVotingArea }) =>
           units.length === 0 ? (
-            <EmptyState icon={DoorClosed} title={t('ownUnits.emptyTitle')} message={t('ownUnits.emptyMessage')} />
+            <EmptyState
+              icon={DoorClosed}
+              title={t('ownUnits.emptyTitle')}
+              message={t('ownUnits.emptyMessage')}
+            />
           ) : (
             <ScreenScroll onRefresh={query.refetch}>
               <Card tone="primary" className="gap-1">
@@ -27,7 +39,12 @@ export function OwnUnitsScreen() {
                   {format.area(votingPower)}
                 </Text>
                 <Text variant="label" color="onPrimary">
-                  {t('ownUnits.percentOfBuilding', { percent: format.percent((votingPower / totalVotingArea) * 100), area: format.area(totalVotingArea) })}
+                  {t('ownUnits.percentOfBuilding', {
+                    percent: format.percent(
+                      (votingPower / totalVotingArea) * 100,
+                    ),
+                    area: format.area(totalVotingArea),
+                  })}
                 </Text>
               </Card>
               <RowGroup title={t('units.title')} footer={t('ownUnits.footer')}>

@@ -4,10 +4,21 @@ import User from 'lucide-react-native/icons/user';
 import { z } from 'zod';
 
 import { TEXT_LIMITS, type Schemas } from '../../../shared/api';
-import { FormScreen, FormTextField, textSchema, useZodForm } from '../../../shared/forms';
+import {
+  FormScreen,
+  FormTextField,
+  textSchema,
+  useZodForm,
+} from '../../../shared/forms';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { ListRow, QueryView, RowGroup, Screen, useToast } from '../../../shared/ui';
+import {
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  useToast,
+} from '../../../shared/ui';
 import { OwnedUnitRow } from '../components/OwnedUnitRow';
 import { useOwner, useUpdateOwner } from '../queries';
 
@@ -42,19 +53,54 @@ function OwnerForm({ owner }: { owner: Schemas['Owner'] }) {
   }
 
   return (
-    <FormScreen title={t('owner.title')} form={form} submitLabel={t('common:save')} onSubmit={saveOwner}>
-      <FormTextField control={form.control} name="name" label={t('owner.name')} />
+    <FormScreen
+      title={t('owner.title')}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={saveOwner}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('owner.name')}
+      />
       <RowGroup title={t('units.title')}>
         {owner.units.map(unit => (
-          <OwnedUnitRow key={unit.id} unit={unit} onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })} />
+          <OwnedUnitRow
+            key={unit.id}
+            unit={unit}
+            onPress={() => navigation.navigate('UnitForm', { unitId: unit.id })}
+          />
         ))}
-        <ListRow icon={Merge} tone="neutral" title={t('owner.merge')} onPress={() => navigation.navigate('OwnerMerge', { ownerId: owner.id, name: owner.name })} />
+        <ListRow
+          icon={Merge}
+          tone="neutral"
+          title={t('owner.merge')}
+          onPress={() =>
+            navigation.navigate('OwnerMerge', {
+              ownerId: owner.id,
+              name: owner.name,
+            })
+          }
+        />
       </RowGroup>
       <RowGroup title={t('owner.account')}>
         {membershipId === null ? (
-          <ListRow icon={User} tone="neutral" title={t('owner.noAccount')} subtitle={t('owner.noAccountHint')} />
+          <ListRow
+            icon={User}
+            tone="neutral"
+            title={t('owner.noAccount')}
+            subtitle={t('owner.noAccountHint')}
+          />
         ) : (
-          <ListRow icon={User} tone="success" title={owner.memberName ?? owner.name} onPress={() => navigation.navigate('AdminMemberDetail', { membershipId })} />
+          <ListRow
+            icon={User}
+            tone="success"
+            title={owner.memberName ?? owner.name}
+            onPress={() =>
+              navigation.navigate('AdminMemberDetail', { membershipId })
+            }
+          />
         )}
       </RowGroup>
     </FormScreen>

@@ -4,7 +4,10 @@ import { useToast } from '../../../shared/ui';
 import { OwnerSelection } from '../components/OwnerSelection';
 import { useUpdateMembership } from '../queries';
 
-export function OwnerLinkScreen({ route, navigation }: ScreenProps<'OwnerLink'>) {
+export function OwnerLinkScreen({
+  route,
+  navigation,
+}: ScreenProps<'OwnerLink'>) {
   const { membershipId, name } = route.params;
   const { t } = useTranslation('admin');
   const toast = useToast();

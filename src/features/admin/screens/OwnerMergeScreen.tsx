@@ -4,7 +4,10 @@ import { useConfirm, useToast } from '../../../shared/ui';
 import { OwnerSelection } from '../components/OwnerSelection';
 import { useUpdateOwner } from '../queries';
 
-export function OwnerMergeScreen({ route, navigation }: ScreenProps<'OwnerMerge'>) {
+export function OwnerMergeScreen({
+  route,
+  navigation,
+}: ScreenProps<'OwnerMerge'>) {
   const { ownerId, name } = route.params;
   const { t } = useTranslation('admin');
   const confirm = useConfirm();
@@ -12,7 +15,11 @@ export function OwnerMergeScreen({ route, navigation }: ScreenProps<'OwnerMerge'
   const update = useUpdateOwner(ownerId);
 
   async function mergeOwners(mergedOwnerIds: string[]) {
-    const isConfirmed = await confirm({ title: t('owners.mergeConfirmTitle'), message: t('owners.mergeConfirmMessage'), confirmLabel: t('owners.merge') });
+    const isConfirmed = await confirm({
+      title: t('owners.mergeConfirmTitle'),
+      message: t('owners.mergeConfirmMessage'),
+      confirmLabel: t('owners.merge'),
+    });
     if (!isConfirmed) {
       return;
     }

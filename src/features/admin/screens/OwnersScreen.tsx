@@ -4,7 +4,16 @@ import { View } from 'react-native';
 
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Badge, Callout, FilterChips, ListRow, ListToolbar, PagedList, Screen, SearchField } from '../../../shared/ui';
+import {
+  Badge,
+  Callout,
+  FilterChips,
+  ListRow,
+  ListToolbar,
+  PagedList,
+  Screen,
+  SearchField,
+} from '../../../shared/ui';
 import { useRegisterFormat } from '../hooks/useRegisterFormat';
 import { useOwners } from '../queries';
 
@@ -29,7 +38,11 @@ export function OwnersScreen({ navigation }: ScreenProps<'Owners'>) {
   return (
     <Screen title={t('owners.title')}>
       <ListToolbar>
-        <SearchField placeholder={t('owners.search')} value={search} onSearch={setSearch} />
+        <SearchField
+          placeholder={t('owners.search')}
+          value={search}
+          onSearch={setSearch}
+        />
         <FilterChips
           options={[
             { value: 'all', label: t('common:all') },
@@ -44,7 +57,12 @@ export function OwnersScreen({ navigation }: ScreenProps<'Owners'>) {
         layout="rows"
         query={query}
         items={items}
-        header={filterName === 'sameName' && items.length > 0 && <Callout tone="info" message={t('owners.sameNameHint')} />}
+        header={
+          filterName === 'sameName' &&
+          items.length > 0 && (
+            <Callout tone="info" message={t('owners.sameNameHint')} />
+          )
+        }
         keyExtractor={owner => owner.id}
         renderItem={owner => (
           <ListRow
@@ -57,14 +75,19 @@ export function OwnersScreen({ navigation }: ScreenProps<'Owners'>) {
                 </View>
               )
             }
-            onPress={() => navigation.navigate('OwnerForm', { ownerId: owner.id })}
+            onPress={() =>
+              navigation.navigate('OwnerForm', { ownerId: owner.id })
+            }
           />
         )}
         empty={{
           icon: KeyRound,
           title: t('owners.emptyTitle'),
           message: t('owners.emptyMessage'),
-          action: { label: t('import.title'), onPress: () => navigation.navigate('UnitImport') },
+          action: {
+            label: t('import.title'),
+            onPress: () => navigation.navigate('UnitImport'),
+          },
         }}
         isFiltered={search !== '' || filterName !== 'all'}
         onClearFilters={clearFilters}

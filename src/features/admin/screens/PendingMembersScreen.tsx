@@ -4,13 +4,23 @@ import { useState } from 'react';
 import type { Schemas } from '../../../shared/api';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Checkbox, ListToolbar, PagedList, Screen, SearchField, useConfirm, useToast } from '../../../shared/ui';
+import {
+  Checkbox,
+  ListToolbar,
+  PagedList,
+  Screen,
+  SearchField,
+  useConfirm,
+  useToast,
+} from '../../../shared/ui';
 import { PendingMemberRow } from '../components/PendingMemberRow';
 import { ReviewButtons } from '../components/ReviewButtons';
 import { useSelection } from '../hooks/useSelection';
 import { useMemberships, useReviewMemberships } from '../queries';
 
-export function PendingMembersScreen({ navigation }: ScreenProps<'PendingMembers'>) {
+export function PendingMembersScreen({
+  navigation,
+}: ScreenProps<'PendingMembers'>) {
   const { t } = useTranslation('admin');
   const [search, setSearch] = useState('');
   const { query, items } = useMemberships({ status: 'pending', search });
@@ -19,14 +29,30 @@ export function PendingMembersScreen({ navigation }: ScreenProps<'PendingMembers
   const selection = items.filter(({ id }) => selectedIds.includes(id));
 
   return (
-    <Screen title={t('pending.title')} footer={selection.length > 0 && <ReviewFooter selection={selection} onReviewed={() => setSelectedIds([])} />}>
+    <Screen
+      title={t('pending.title')}
+      footer={
+        selection.length > 0 && (
+          <ReviewFooter
+            selection={selection}
+            onReviewed={() => setSelectedIds([])}
+          />
+        )
+      }
+    >
       <ListToolbar>
-        <SearchField placeholder={t('pending.search')} value={search} onSearch={setSearch} />
+        <SearchField
+          placeholder={t('pending.search')}
+          value={search}
+          onSearch={setSearch}
+        />
         {items.length > 0 && (
           <Checkbox
             label={t('pending.selectAll')}
             isChecked={selection.length === items.length}
-            onChange={isChecked => setSelectedIds(isChecked ? items.map(({ id }) => id) : [])}
+            onChange={isChecked =>
+              setSelectedIds(isChecked ? items.map(({ id }) => id) : [])
+            }
           />
         )}
       </ListToolbar>
@@ -40,14 +66,21 @@ export function PendingMembersScreen({ navigation }: ScreenProps<'PendingMembers
             membership={membership}
             isSelected={selectedIds.includes(membership.id)}
             onToggle={() => toggleId(membership.id)}
-            onPress={() => navigation.navigate('AdminMemberDetail', { membershipId: membership.id })}
+            onPress={() =>
+              navigation.navigate('AdminMemberDetail', {
+                membershipId: membership.id,
+              })
+            }
           />
         )}
         empty={{
           icon: UserCheck,
           title: t('pending.emptyTitle'),
           message: t('pending.emptyMessage'),
-          action: { label: t('pending.showJoinCode'), onPress: () => navigation.navigate('BuildingDetails') },
+          action: {
+            label: t('pending.showJoinCode'),
+            onPress: () => navigation.navigate('BuildingDetails'),
+          },
         }}
         isFiltered={search !== ''}
         onClearFilters={() => setSearch('')}
@@ -72,7 +105,11 @@ function ReviewFooter({ selection, onReviewed }: ReviewFooterProps) {
   async function saveDecision(status: Schemas['ReviewDecision']) {
     try {
       const membershipIds = selection.map(({ id }) => id);
-      const { reviewedCount } = await review.mutateAsync({ membershipIds, status, confirmsCompanies });
+      const { reviewedCount } = await review.mutateAsync({
+        membershipIds,
+        status,
+        confirmsCompanies,
+      });
       toast.show(t(`pending.${status}`, { count: reviewedCount }));
       onReviewed();
     } catch (error) {
@@ -81,7 +118,12 @@ function ReviewFooter({ selection, onReviewed }: ReviewFooterProps) {
   }
 
   async function rejectSelection() {
-    const isConfirmed = await confirm({ title: t('pending.rejectTitle', { count }), message: t('pending.rejectMessage'), confirmLabel: t('pending.reject'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('pending.rejectTitle', { count }),
+      message: t('pending.rejectMessage'),
+      confirmLabel: t('pending.reject'),
+      isDestructive: true,
+    });
     if (isConfirmed) {
       await saveDecision('rejected');
     }
@@ -89,8 +131,14 @@ function ReviewFooter({ selection, onReviewed }: ReviewFooterProps) {
 
   return (
     <>
-      {selection.some(membership => membership.requestedCompanyName !== null) && (
-        <Checkbox label={t('pending.confirmCompanies')} isChecked={confirmsCompanies} onChange={setConfirmsCompanies} />
+      {selection.some(
+        membership => membership.requestedCompanyName !== null,
+      ) && (
+        <Checkbox
+          label={t('pending.confirmCompanies')}
+          isChecked={confirmsCompanies}
+          onChange={setConfirmsCompanies}
+        />
       )}
       <ReviewButtons
         approveLabel={t('pending.approveCount', { count })}

@@ -7,14 +7,30 @@ import type { Schemas } from '../../../shared/api';
 import { FormScreen, FormTextField, useZodForm } from '../../../shared/forms';
 import { useTranslation } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { ListRow, QueryView, RowGroup, Screen, Text, useConfirm, useToast } from '../../../shared/ui';
+import {
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../../shared/ui';
 import { OwnershipFields } from '../components/OwnershipFields';
 import { useDeleteUnit, useSaveUnit, useUnit } from '../queries';
-import { buildUnitFormValues, unitSchema, type UnitFormOutput } from '../unitForm';
+import {
+  buildUnitFormValues,
+  unitSchema,
+  type UnitFormOutput,
+} from '../unitForm';
 
 export function UnitFormScreen({ route }: ScreenProps<'UnitForm'>) {
   const { unitId } = route.params;
-  return unitId === undefined ? <UnitForm /> : <StoredUnitForm key={unitId} unitId={unitId} />;
+  return unitId === undefined ? (
+    <UnitForm />
+  ) : (
+    <StoredUnitForm key={unitId} unitId={unitId} />
+  );
 }
 
 function StoredUnitForm({ unitId }: { unitId: string }) {
@@ -33,9 +49,17 @@ function StoredUnitForm({ unitId }: { unitId: string }) {
   }, [deletion.isSuccess, navigation]);
 
   async function deleteUnit() {
-    const isConfirmed = await confirm({ title: t('unitForm.deleteTitle'), message: t('unitForm.deleteMessage'), confirmLabel: t('unitForm.deleteConfirm'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('unitForm.deleteTitle'),
+      message: t('unitForm.deleteMessage'),
+      confirmLabel: t('unitForm.deleteConfirm'),
+      isDestructive: true,
+    });
     if (isConfirmed) {
-      deletion.mutate(unitId, { onSuccess: () => toast.show(t('unitForm.deleted')), onError: error => toast.showError(error) });
+      deletion.mutate(unitId, {
+        onSuccess: () => toast.show(t('unitForm.deleted')),
+        onError: error => toast.showError(error),
+      });
     }
   }
 
@@ -69,28 +93,63 @@ function UnitForm({ unit, onDelete }: UnitFormProps) {
   }
 
   return (
-    <FormScreen title={t(unit ? 'unitForm.editTitle' : 'units.add')} form={form} submitLabel={t('common:save')} onSubmit={saveUnit}>
+    <FormScreen
+      title={t(unit ? 'unitForm.editTitle' : 'units.add')}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={saveUnit}
+    >
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <FormTextField control={control} name="number" label={t('unitForm.number')} autoCapitalize="characters" autoCorrect={false} />
+          <FormTextField
+            control={control}
+            name="number"
+            label={t('unitForm.number')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
         </View>
         <View className="flex-1">
-          <FormTextField control={control} name="wing" label={t('unitForm.wing')} autoCapitalize="characters" autoCorrect={false} />
+          <FormTextField
+            control={control}
+            name="wing"
+            label={t('unitForm.wing')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
         </View>
       </View>
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <FormTextField control={control} name="floor" label={t('unitForm.floor')} placeholder={t('unitForm.floorPlaceholder')} keyboardType="numbers-and-punctuation" autoCorrect={false} />
+          <FormTextField
+            control={control}
+            name="floor"
+            label={t('unitForm.floor')}
+            placeholder={t('unitForm.floorPlaceholder')}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+          />
         </View>
         <View className="flex-1">
-          <FormTextField control={control} name="exclusiveArea" label={t('unitForm.area')} suffix="m²" keyboardType="decimal-pad" />
+          <FormTextField
+            control={control}
+            name="exclusiveArea"
+            label={t('unitForm.area')}
+            suffix="m²"
+            keyboardType="decimal-pad"
+          />
         </View>
       </View>
       <OwnershipFields form={form} />
       <Text variant="caption">{t('unitForm.changeHint')}</Text>
       {onDelete && (
         <RowGroup>
-          <ListRow icon={Trash} isDestructive title={t('unitForm.delete')} onPress={onDelete} />
+          <ListRow
+            icon={Trash}
+            isDestructive
+            title={t('unitForm.delete')}
+            onPress={onDelete}
+          />
         </RowGroup>
       )}
     </FormScreen>

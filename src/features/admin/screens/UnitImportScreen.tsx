@@ -5,13 +5,27 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
-import { Button, Callout, IconTile, ListRow, RowGroup, Screen, ScreenScroll, Text } from '../../../shared/ui';
-import { countChanges, ImportErrors, ImportPreview } from '../components/ImportPreview';
+import {
+  Button,
+  Callout,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '../../../shared/ui';
+import {
+  countChanges,
+  ImportErrors,
+  ImportPreview,
+} from '../components/ImportPreview';
 import { useRegisterImport } from '../hooks/useRegisterImport';
 
 export function UnitImportScreen() {
   const { t } = useTranslation('admin');
-  const { preview, error, isUploading, chooseFile, applyFile } = useRegisterImport();
+  const { preview, error, isUploading, chooseFile, applyFile } =
+    useRegisterImport();
 
   if (preview === null) {
     return (
@@ -19,8 +33,14 @@ export function UnitImportScreen() {
         title={t('import.title')}
         footer={
           <>
-            {error && <Callout tone="danger" message={getErrorMessage(error)} />}
-            <Button label={t('import.choose')} isLoading={isUploading} onPress={chooseFile} />
+            {error && (
+              <Callout tone="danger" message={getErrorMessage(error)} />
+            )}
+            <Button
+              label={t('import.choose')}
+              isLoading={isUploading}
+              onPress={chooseFile}
+            />
           </>
         }
       >
@@ -39,13 +59,32 @@ export function UnitImportScreen() {
         <>
           {error && <Callout tone="danger" message={getErrorMessage(error)} />}
           <View className="flex-row gap-3">
-            <Button variant="secondary" className="flex-1" label={t('import.chooseAnother')} isDisabled={isUploading} onPress={chooseFile} />
-            {canApply && <Button className="flex-1" label={t('import.apply')} isLoading={isUploading} onPress={() => applyFile(file)} />}
+            <Button
+              variant="secondary"
+              className="flex-1"
+              label={t('import.chooseAnother')}
+              isDisabled={isUploading}
+              onPress={chooseFile}
+            />
+            {canApply && (
+              <Button
+                className="flex-1"
+                label={t('import.apply')}
+                isLoading={isUploading}
+                onPress={() => applyFile(file)}
+              />
+            )}
           </View>
         </>
       }
     >
-      <ScreenScroll>{report.errors.length > 0 ? <ImportErrors report={report} /> : <ImportPreview report={report} />}</ScreenScroll>
+      <ScreenScroll>
+        {report.errors.length > 0 ? (
+          <ImportErrors report={report} />
+        ) : (
+          <ImportPreview report={report} />
+        )}
+      </ScreenScroll>
     </Screen>
   );
 }
@@ -64,8 +103,17 @@ function ImportIntroduction() {
         </Text>
       </View>
       <RowGroup footer={t('import.columnsFooter')}>
-        <ListRow icon={Columns} title={t('import.requiredColumns')} subtitle={t('import.requiredColumnNames')} />
-        <ListRow icon={Plus} tone="neutral" title={t('import.optionalColumns')} subtitle={t('import.optionalColumnNames')} />
+        <ListRow
+          icon={Columns}
+          title={t('import.requiredColumns')}
+          subtitle={t('import.requiredColumnNames')}
+        />
+        <ListRow
+          icon={Plus}
+          tone="neutral"
+          title={t('import.optionalColumns')}
+          subtitle={t('import.optionalColumnNames')}
+        />
       </RowGroup>
     </ScreenScroll>
   );

@@ -4,7 +4,8 @@ export const en = {
   title: 'Audit log',
   subtitle: 'Who changed what, and when',
   emptyTitle: 'Nothing recorded yet',
-  emptyMessage: "Managers' changes to members, units, votes and posts appear here.",
+  emptyMessage:
+    "Managers' changes to members, units, votes and posts appear here.",
   commandLine: 'Server operator',
   importCounts: '{{added}} new, {{changed}} changed',
   companyCleared: "Cleared {{member}}'s company",
@@ -45,7 +46,8 @@ export const ko: Translation<typeof en> = {
   title: '관리 기록',
   subtitle: '누가 언제 무엇을 바꿨는지',
   emptyTitle: '아직 기록이 없습니다',
-  emptyMessage: '회원, 호실, 투표, 게시글에 대한 관리자의 작업이 여기에 남습니다.',
+  emptyMessage:
+    '회원, 호실, 투표, 게시글에 대한 관리자의 작업이 여기에 남습니다.',
   commandLine: '서버 운영자',
   importCounts: '추가 {{added}}건, 변경 {{changed}}건',
   companyCleared: '{{member}} 소속 해제',
