@@ -7,9 +7,9 @@ use super::list::Membership;
 use crate::{
     audit::{AuditAction, AuditEntry},
     auth::Manager,
+    directory::insert_company,
     error::{ApiError, ApiResult},
-    realtime::{self, Audience, Resource},
-    search::build_document_vector,
+    http::input::CompanyName,
 };
 
 /// Returns the id of the company with `name`, which is created with an empty profile if needed.
@@ -25,24 +25,8 @@ pub async fn find_or_create_company(
     if let Some(id) = existing_id {
         return Ok(id);
     }
-    let id = sqlx::query_scalar!(
-        "INSERT INTO companies (building_id, name, search_vector) VALUES ($1, $2, $3::text::tsvector) RETURNING id",
-        manager.building_id,
-        name,
-        build_document_vector(name, ""),
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    AuditEntry::new(AuditAction::CompanyCreated, name).record(connection, manager).await?;
-    realtime::publish_change(
-        connection,
-        manager.building_id,
-        Resource::Company,
-        id,
-        Audience::Members,
-    )
-    .await?;
-    Ok(id)
+    let name = CompanyName::parse(name).map_err(|_| ApiError::malformed())?;
+    insert_company(connection, manager, &name).await
 }
 
 pub async fn set_company(

@@ -7,6 +7,8 @@ mod update;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+pub use status::remove_members;
+
 use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {

@@ -60,6 +60,16 @@ pub async fn change_status(
     Ok(())
 }
 
+/// Removes approved members. The caller holds the building's lock and publishes the change.
+pub async fn remove_members(
+    connection: &mut PgConnection,
+    manager: &Manager,
+    ids: &[Uuid],
+) -> ApiResult<()> {
+    let memberships = load_memberships(connection, manager.building_id, ids).await?;
+    change_status(connection, manager, &memberships, MembershipStatus::Removed).await
+}
+
 /// Refuses a transition that is not allowed. A removed person applies again with the join code.
 fn find_status_action(current: MembershipStatus, next: MembershipStatus) -> ApiResult<AuditAction> {
     use MembershipStatus::{Approved, Pending, Rejected, Removed};

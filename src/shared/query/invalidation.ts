@@ -12,7 +12,7 @@ const DEPENDENT_RESOURCES: Record<Resource, Resource[]> = {
   conversation: [],
   home: [],
   listing: ['company', 'report'],
-  membership: ['building', 'company', 'home', 'listing', 'unit'],
+  membership: ['building', 'company', 'home', 'listing', 'unit', 'vote'],
   notice: ['calendarEvent', 'home'],
   post: ['report'],
   report: [],
