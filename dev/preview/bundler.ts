@@ -4,8 +4,7 @@ import { createConnectMiddleware, runBuild } from 'metro';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import postcss from 'postcss';
-import tailwindcss from 'tailwindcss';
+import { compileStyles } from '../harness/compileStyles';
 import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from '../harness/paths';
 
 const ENTRY_PATH = 'dev/preview/index';
@@ -39,19 +38,6 @@ function createMetroConfig() {
   });
 }
 
-async function compileStyles(): Promise<string> {
-  // NativeWind's Tailwind preset reads its target platform from this variable.
-  process.env.NATIVEWIND_OS = 'web';
-  const inputPath = path.join(PROJECT_DIRECTORY, 'global.css');
-  const processor = postcss([
-    tailwindcss(path.join(PROJECT_DIRECTORY, 'tailwind.config.js')),
-  ]);
-  const { css } = await processor.process(await fs.readFile(inputPath), {
-    from: inputPath,
-  });
-  return css;
-}
-
 /** Builds the preview once and returns a handler that serves it. */
 export async function buildStaticPreview(): Promise<RequestHandler> {
   const { code } = await runBuild(createMetroConfig(), {
@@ -63,7 +49,7 @@ export async function buildStaticPreview(): Promise<RequestHandler> {
   await fs.writeFile(path.join(BUNDLE_DIRECTORY, 'bundle.js'), code);
   await fs.writeFile(
     path.join(BUNDLE_DIRECTORY, 'styles.css'),
-    await compileStyles(),
+    await compileStyles('web'),
   );
   return express.static(BUNDLE_DIRECTORY);
 }
@@ -76,7 +62,7 @@ export async function startLivePreview(): Promise<RequestHandler> {
   return express
     .Router()
     .get('/styles.css', async (_request, response) => {
-      response.type('css').send(await compileStyles());
+      response.type('css').send(await compileStyles('web'));
     })
     .get('/bundle.js', (request, response, next) => {
       request.url = `/${ENTRY_PATH}.bundle?platform=web&dev=true`;

@@ -19,6 +19,7 @@ import { FakeDevice, type DeviceState } from '../fakes/FakeDevice';
 import type { RouteTarget } from '../preview/protocol';
 import { startMemoryServer, type MemoryServer } from '../server';
 import { BUILDING } from '../server/AccountStore';
+import './nativeStyles';
 
 export { BUILDING, buildMembership, PASSWORD } from '../server/AccountStore';
 export { createError } from '../server/responses';
