@@ -120,12 +120,7 @@ export function ConversationView({
       }
     >
       <View className="flex-1 border-t border-border">
-        <MessageList
-          ref={listRef}
-          thread={thread}
-          peerName={name}
-          onOpenMenu={actions.openMessageMenu}
-        />
+        <MessageList ref={listRef} thread={thread} peerName={name} />
       </View>
     </Screen>
   );

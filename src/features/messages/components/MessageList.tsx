@@ -60,15 +60,9 @@ interface MessageListProps {
   ref: Ref<FlatList<ThreadRow>>;
   thread: Thread;
   peerName: string;
-  onOpenMenu: (messageId: string) => void;
 }
 
-export function MessageList({
-  ref,
-  thread,
-  peerName,
-  onOpenMenu,
-}: MessageListProps) {
+export function MessageList({ ref, thread, peerName }: MessageListProps) {
   const { t } = useTranslation('messages');
   if (thread.rows.length === 0) {
     return (
@@ -92,9 +86,7 @@ export function MessageList({
       inverted
       data={thread.rows}
       keyExtractor={row => row.message.id}
-      renderItem={({ item }) => (
-        <MessageRow {...item} peerName={peerName} onOpenMenu={onOpenMenu} />
-      )}
+      renderItem={({ item }) => <MessageRow {...item} peerName={peerName} />}
       initialNumToRender={20}
       windowSize={7}
       onEndReached={

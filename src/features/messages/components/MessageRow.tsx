@@ -5,11 +5,11 @@ import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
 import { cn, Icon, Text } from '../../../shared/ui';
 import { QueuedWriteStatus } from '../../../shared/writeQueue';
+import { useMessageMenu } from '../hooks/useMessageMenu';
 import type { ThreadRow } from '../threadRows';
 
 interface MessageRowProps extends ThreadRow {
   peerName: string;
-  onOpenMenu: (messageId: string) => void;
 }
 
 function DaySeparator({ instant }: { instant: string }) {
@@ -47,14 +47,9 @@ function OwnBubble({ message, startsGroup }: MessageRowProps) {
   );
 }
 
-function PeerBubble({
-  message,
-  startsGroup,
-  peerName,
-  onOpenMenu,
-}: MessageRowProps) {
+function PeerBubble({ message, startsGroup, peerName }: MessageRowProps) {
   const { t } = useTranslation('messages');
-  const openMenu = () => onOpenMenu(message.id);
+  const openMenu = useMessageMenu(message.id);
   return (
     <Pressable
       aria-label={`${peerName}: ${message.body}`}
@@ -99,7 +94,7 @@ function MessageFooter({ message, endsGroup, hasReadReceipt }: ThreadRow) {
   );
 }
 
-export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+function MessageRowView(props: MessageRowProps) {
   const { message, isOwn, startsDay, startsGroup } = props;
   return (
     <View testID="message-row" className="px-4">
@@ -116,4 +111,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       </View>
     </View>
   );
-});
+}
+
+export const MessageRow = memo(MessageRowView);

@@ -1,10 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useCallback } from 'react';
 import { useTranslation } from '../../../shared/i18n';
 import { useActionSheet, useConfirm, useToast } from '../../../shared/ui';
-import { useReportAction } from '../../moderation';
 import { useSetBlocked } from '../queries';
 import type { Conversation } from '../types';
 
@@ -16,7 +13,6 @@ export function useConversationActions(
   const showActionSheet = useActionSheet();
   const confirm = useConfirm();
   const toast = useToast();
-  const report = useReportAction();
   const blockMutation = useSetBlocked();
 
   function setBlocked(nextIsBlocked: boolean) {
@@ -64,29 +60,8 @@ export function useConversationActions(
     }
   }
 
-  const openMessageMenu = useCallback(
-    async (messageId: string) => {
-      const choice = await showActionSheet({
-        options: [
-          {
-            value: 'report',
-            label: t('report.action'),
-            description: t('report.description'),
-            icon: Flag,
-            isDestructive: true,
-          },
-        ],
-      });
-      if (choice === 'report') {
-        await report({ kind: 'message', id: messageId });
-      }
-    },
-    [report, showActionSheet, t],
-  );
-
   return {
     openMenu,
-    openMessageMenu,
     unblock: () => setBlocked(false),
     isUnblocking: blockMutation.isPending,
   };

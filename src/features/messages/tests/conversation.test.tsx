@@ -261,13 +261,23 @@ describe('moderation', () => {
     expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
   });
 
-  it('offers to report a received message on a long press', async () => {
-    receiveMessage('Buy now');
+  it('reports a received message after a long press', async () => {
+    const reports = server.router.getRequests(
+      'post',
+      '/buildings/{buildingId}/reports',
+    );
+    const message = receiveMessage('Buy now');
     await openThread();
 
     await userEvent.longPress(await screen.findByText('Buy now'));
+    await pressButton(/Report message/);
+    await pressButton('Spam or advertising');
 
-    expect(await screen.findByText('Report message')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(reports).toMatchObject([
+        { body: { targetKind: 'message', targetId: message.id } },
+      ]),
+    );
   });
 
   it('shows a deleted account as "Deleted user", with no composer', async () => {
