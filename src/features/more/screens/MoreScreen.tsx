@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -21,7 +22,7 @@ import {
 import { OutboxLink } from '../../outbox';
 
 export function MoreScreen() {
-  const { t } = useTranslation(['more', 'common']);
+  const { t } = useTranslation(['more', 'admin', 'common']);
   const navigation = useNavigation();
   const { user } = useSession();
   const building = useBuilding();
@@ -68,6 +69,15 @@ export function MoreScreen() {
           />
         </RowGroup>
         <RowGroup>
+          {building.role === 'owner' && (
+            <ListRow
+              icon={DoorClosed}
+              tone="neutral"
+              title={t('admin:ownUnits.title')}
+              subtitle={t('admin:ownUnits.subtitle')}
+              onPress={() => navigation.navigate('OwnUnits')}
+            />
+          )}
           {building.isManager && (
             <ListRow
               icon={ShieldCheck}
