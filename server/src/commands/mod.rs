@@ -3,6 +3,7 @@
 pub mod create_building;
 mod end_sessions;
 mod import_units;
+pub mod rebuild_search_index;
 mod serve;
 
 use serde::Serialize;
@@ -41,6 +42,11 @@ pub enum Command {
         #[command(flatten)]
         arguments: end_sessions::Arguments,
     },
+    /// Rebuilds every row's search vector. Run it after the synonym files change.
+    RebuildSearchIndex {
+        #[command(flatten)]
+        database: DatabaseArguments,
+    },
     /// Prints the OpenAPI document.
     Openapi,
 }
@@ -57,6 +63,9 @@ impl Command {
             }
             Self::EndSessions { database, arguments } => {
                 print_json(end_sessions::run(&database.connect().await?, arguments).await?)
+            }
+            Self::RebuildSearchIndex { database } => {
+                print_json(rebuild_search_index::run(&database.connect().await?).await?)
             }
             Self::Openapi => print_json(router::build_openapi()),
         }

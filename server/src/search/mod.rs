@@ -2,18 +2,21 @@
 //!
 //! PostgreSQL's parsers cannot find 주차 in 지하주차장, so lexemes are produced here and cast to
 //! `tsvector` and `tsquery`. A word is stored with its stem. A run of syllables is stored as its
-//! bigrams and its last syllable, so that every syllable starts one lexeme.
+//! bigrams and its last syllable, so that every syllable starts one lexeme. Each concept of the
+//! synonym files that a text mentions is stored too, so that the assistant looks up one lexeme
+//! instead of dozens of synonyms.
 
 mod tokenizer;
+pub mod vocabulary;
 
 use std::collections::BTreeSet;
 
 pub use tokenizer::{Script, Token, build_bigrams, normalize_text, stem_word, tokenize_text};
+use vocabulary::lexicon::{ConceptId, LEXICON};
+use vocabulary::{WordKind, segment_text};
 
 /// Bounds the size of a filter's `tsquery`.
 const MAX_FILTER_CLAUSES: usize = 32;
-/// Particles that follow a one-syllable word, as in 물이 and 차를.
-const PARTICLES: &str = "이가은는을를도에만과와로의";
 
 /// Returns the `search_vector` of a row. Bind it as `$n::text::tsvector`. Only the lexemes of
 /// `title` carry a position, with weight A, so that `ts_filter` can select them.
@@ -61,9 +64,8 @@ pub fn build_syllable_clauses(syllables: &str) -> Vec<String> {
         .collect()
 }
 
-/// Returns the lexeme that marks `syllable` as a whole word, which tells 물 from the end of 건물.
-pub fn build_one_syllable_lexeme(syllable: char) -> String {
-    format!("_{syllable}")
+pub fn build_concept_lexeme(id: ConceptId) -> String {
+    format!("#{}", LEXICON.get_concept(id).name)
 }
 
 fn collect_lexemes(text: &str) -> BTreeSet<String> {
@@ -72,24 +74,32 @@ fn collect_lexemes(text: &str) -> BTreeSet<String> {
     for compound in text.split_whitespace().filter(|word| word.contains('-')) {
         tokens.extend(tokenize_text(&compound.replace('-', "")));
     }
-    tokens.iter().flat_map(build_lexemes).collect()
+    tokens
+        .iter()
+        .flat_map(build_lexemes)
+        .chain(list_concepts(text).map(build_concept_lexeme))
+        .collect()
+}
+
+fn list_concepts(text: &str) -> impl Iterator<Item = ConceptId> {
+    // A phrase must not span two sentences.
+    let words = text.split(['.', '!', '?', '\n']).flat_map(segment_text);
+    let senses = words.flat_map(|word| match word.kind {
+        WordKind::Vocabulary(senses) => senses,
+        _ => &[],
+    });
+    senses.flat_map(|sense| sense.concepts.iter().copied())
 }
 
 fn build_lexemes(token: &Token) -> Vec<String> {
-    if token.script == Script::Alphabetic {
-        return vec![token.text.clone(), stem_word(&token.text)];
-    }
-    let syllables: Vec<char> = token.text.chars().collect();
-    let mut lexemes = build_bigrams(&token.text);
-    lexemes.extend(syllables.last().map(char::to_string));
-    match syllables[..] {
-        [syllable] => lexemes.push(build_one_syllable_lexeme(syllable)),
-        [syllable, particle] if PARTICLES.contains(particle) => {
-            lexemes.push(build_one_syllable_lexeme(syllable));
+    match token.script {
+        Script::Alphabetic => vec![token.text.clone(), stem_word(&token.text)],
+        Script::Syllabic => {
+            let mut lexemes = build_bigrams(&token.text);
+            lexemes.extend(token.text.chars().last().map(String::from));
+            lexemes
         }
-        _ => {}
     }
-    lexemes
 }
 
 fn build_filter_clauses(token: &Token) -> Vec<String> {
@@ -104,10 +114,10 @@ mod tests {
     use super::*;
 
     #[test]
-    fn document_vector_holds_words_stems_and_bigrams() {
+    fn document_vector_holds_concepts_words_stems_and_bigrams() {
         assert_eq!(
             build_document_vector("Parking", "주차장"),
-            "'park':1A 'parking':1A '장' '주차' '차장'"
+            "'#parking':1A 'park':1A 'parking':1A '장' '주차' '차장'"
         );
     }
 
