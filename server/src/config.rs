@@ -41,6 +41,12 @@ pub struct Config {
     pub assistant_model_url: Option<Url>,
     #[arg(long, env, requires = "assistant_model_url")]
     pub assistant_model_name: Option<String>,
+    /// Bearer token of the assistant's endpoint.
+    #[arg(long, env, default_value = "none", hide_env_values = true)]
+    pub assistant_model_key: String,
+    /// Time after which the extractive answer is used. The app gives up after 15 seconds.
+    #[arg(long, env, default_value_t = 10)]
+    pub assistant_model_timeout_seconds: u64,
 }
 
 impl Config {

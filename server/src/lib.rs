@@ -1,6 +1,7 @@
 //! Server of Madang.
 
 pub mod accounts;
+pub mod assistant;
 pub mod audit;
 pub mod auth;
 pub mod board;

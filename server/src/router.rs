@@ -21,6 +21,7 @@ const MAX_BODY_BYTES: usize = 256 * 1024;
 fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(BaseDocument::openapi())
         .merge(crate::accounts::build_router())
+        .merge(crate::assistant::build_router())
         .merge(crate::auth::build_router())
         .merge(crate::board::build_router())
         .merge(crate::directory::build_router())

@@ -7,6 +7,7 @@ use object_store::ObjectStore;
 use sqlx::PgPool;
 
 use crate::{
+    assistant::AnswerModel,
     auth::PasswordHasher,
     config::Config,
     database,
@@ -25,6 +26,7 @@ pub struct Resources {
     pub pool: PgPool,
     pub storage: Arc<dyn ObjectStore>,
     pub mailer: Option<Mailer>,
+    pub assistant_model: Option<AnswerModel>,
     pub password_hasher: PasswordHasher,
     pub hub: Hub,
     pub vote_progress: ProgressScheduler,
@@ -40,6 +42,7 @@ impl AppState {
             storage: storage::open_store(config.storage_url.as_ref())
                 .context("STORAGE_URL is not usable")?,
             mailer: Mailer::from_config(&config)?,
+            assistant_model: AnswerModel::from_config(&config),
             password_hasher: PasswordHasher::default(),
             hub: Hub::default(),
             vote_progress: ProgressScheduler::default(),

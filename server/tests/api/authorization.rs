@@ -124,6 +124,8 @@ const ACCESS_TABLE: &[(&str, Access)] = &[
     ("block_member", Member),
     ("unblock_member", Member),
     // Assistant
+    ("ask_assistant", Member),
+    ("list_assistant_turns", Member),
 ];
 
 #[derive(Clone, Copy, Debug, PartialEq)]

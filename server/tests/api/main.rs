@@ -1,6 +1,7 @@
 //! Calls a real server, on real PostgreSQL, as different users.
 
 mod accounts;
+mod assistant;
 mod auth;
 mod authorization;
 mod buildings;
@@ -20,6 +21,7 @@ mod notice_delivery;
 mod notices;
 mod owners;
 mod pushes;
+mod search;
 mod sockets;
 mod support;
 mod unit_imports;
