@@ -41,7 +41,7 @@ interface TurnRowProps {
   startsDay: boolean;
 }
 
-export const TurnRow = memo(function TurnRow({
+export const TurnRow = memo(function AnsweredRow({
   turn,
   startsDay,
 }: TurnRowProps) {
