@@ -15,6 +15,7 @@ import { seedCommunity } from './community';
 import type { SeedContext } from './context';
 import { seedMessages } from './messages';
 import { seedNotices } from './notices';
+import { seedSecondBuilding } from './secondBuilding';
 import { seedVotes } from './votes';
 
 /** In dependency order: the register precedes votes, and content precedes the assistant. */
@@ -26,6 +27,7 @@ const SEED_STEPS = [
   seedCalendar,
   seedMessages,
   seedAssistant,
+  seedSecondBuilding,
 ];
 
 async function createPeople(
@@ -41,7 +43,7 @@ async function createPeople(
   return people;
 }
 
-/** Fills an empty database with one believable building. */
+/** Fills an empty database with one believable building and one that is new. */
 export async function seedBuilding(backend: Backend): Promise<void> {
   const building = await createBuilding(backend, {
     name: BUILDING_NAME,

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../dev/harness/people';
 import { CAST } from '../../dev/seed/cast';
 import type { ScreenSpec } from './types';
 
@@ -51,6 +52,21 @@ export const authScreens: ScreenSpec[] = [
     route: ['ResetPassword', { email: CAST.owner.email }],
   },
   { name: 'waiting', user: 'applicant', states: ['offline'] },
-  { name: 'building-picker', user: 'owner', route: ['BuildingPicker'] },
+  {
+    name: 'choose-building',
+    user: 'signedOut',
+    async interact(phone, pickText) {
+      await phone.fillField(
+        pickText({ en: 'Email', ko: '이메일' }),
+        CAST.owner4.email,
+      );
+      await phone.fillField(
+        pickText({ en: 'Password', ko: '비밀번호' }),
+        TEST_PASSWORD,
+      );
+      await phone.pressButton(pickText({ en: 'Sign in', ko: '로그인' }));
+    },
+  },
+  { name: 'switch-building', user: 'owner4', route: ['BuildingPicker'] },
   { name: 'join-building', user: 'owner', route: ['JoinBuilding'] },
 ];

@@ -1,9 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useSocket, useSocketEvent } from '../shared/api';
 import { invalidateResource, isResource, useIsOnline } from '../shared/query';
 import { useIsAppActive } from '../shared/services';
 import { ACCOUNT_QUERY_KEY } from '../shared/session';
+
+/** A burst of changes to one resource, such as a bulk approval, causes one refetch. */
+const CHANGE_BATCH_INTERVAL_MS = 50;
 
 /** Keeps the socket connected while online, and refetches what the server reports as changed. */
 export function useLiveUpdates(): void {
@@ -11,6 +14,7 @@ export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
+  const [scheduledChangeKeys] = useState(() => new Set<string>());
 
   useEffect(() => {
     if (!isOnline) {
@@ -49,8 +53,14 @@ export function useLiveUpdates(): void {
     }
   });
   useSocketEvent('resource:changed', ({ buildingId, resource }) => {
-    if (isResource(resource)) {
-      void invalidateResource(queryClient, buildingId, resource);
+    const changeKey = `${buildingId}/${resource}`;
+    if (!isResource(resource) || scheduledChangeKeys.has(changeKey)) {
+      return;
     }
+    scheduledChangeKeys.add(changeKey);
+    setTimeout(() => {
+      scheduledChangeKeys.delete(changeKey);
+      void invalidateResource(queryClient, buildingId, resource);
+    }, CHANGE_BATCH_INTERVAL_MS);
   });
 }

@@ -36,6 +36,14 @@ export async function invalidateResource(
     keys.push(ACCOUNT_QUERY_KEY);
   }
   await Promise.all(
-    keys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
+    keys.map(async queryKey => {
+      // `invalidateQueries` joins a first load that is in flight, and its response may predate the change.
+      await queryClient.cancelQueries({
+        queryKey,
+        type: 'active',
+        fetchStatus: 'fetching',
+      });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
   );
 }
