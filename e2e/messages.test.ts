@@ -159,3 +159,14 @@ test('a message that was missed offline appears after reconnecting', async () =>
 
   await phone.waitForText('Sent during the outage');
 });
+
+test('a conversation starts from the member list', async () => {
+  const phone = await openPhone(ara);
+  await phone.pressButton('Messages');
+  await phone.pressButton('Find a member');
+
+  await phone.pressButton(/Bom/);
+  await composeMessage(phone, 'Hello');
+
+  await waitUntil(async () => (await listStoredBodies()).includes('Hello'));
+});

@@ -69,22 +69,30 @@ export function useUnreadMessageCount(): number {
   return data?.count ?? 0;
 }
 
-/** Starts from the list's copy, so that a listed conversation opens at once and offline. */
+/** Uses the list's copy while that is the newer one, so that a listed conversation opens at once and offline. */
 export function useConversation(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const { buildingId } = useBuilding();
-  return useQuery({
+  const listed = findListedConversation(
+    queryClient,
+    buildingId,
+    item => item.id === id,
+  );
+  const query = useQuery({
     queryKey: conversationKeys.summaries(buildingId, 'detail', id),
     queryFn: ({ signal }) =>
       api.get('/buildings/{buildingId}/conversations/{id}', {
         path: { buildingId, id },
         signal,
       }),
-    initialData: () =>
-      findListedConversation(queryClient, buildingId, item => item.id === id),
+    initialData: listed,
     initialDataUpdatedAt: 0,
   });
+  const isListedNewer =
+    (listed?.lastMessage?.sequence ?? 0) >
+    (query.data?.lastMessage?.sequence ?? 0);
+  return { query, conversation: isListedNewer ? listed : query.data };
 }
 
 /** Returns the id of the conversation with `userId`. The request is idempotent, so it runs as a query. */

@@ -11,6 +11,8 @@ export interface ThreadRow {
   endsGroup: boolean;
   /** True for the newest own message that the other person has read. */
   hasReadReceipt: boolean;
+  /** How many messages between the previous row and this one are not on the device. */
+  missingCount: number;
 }
 
 interface ThreadRowOptions {
@@ -23,9 +25,19 @@ function getSendStatus(message: Queued<Message>) {
   return message.queuedWrite?.status ?? 'sent';
 }
 
+function countMissingMessages(
+  earlier: Queued<Message> | undefined,
+  later: Queued<Message>,
+): number {
+  return earlier && !later.queuedWrite
+    ? later.sequence - earlier.sequence - 1
+    : 0;
+}
+
 function isSameGroup(earlier: Queued<Message>, later: Queued<Message>) {
   return (
     earlier.senderId === later.senderId &&
+    countMissingMessages(earlier, later) === 0 &&
     getSendStatus(earlier) === getSendStatus(later) &&
     getSendStatus(later) !== 'failed' &&
     Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < GROUP_INTERVAL_MS
@@ -62,6 +74,7 @@ export function buildThreadRows(
     startsDay: dates[index] !== dates[index + 1],
     startsGroup: startsGroup(index),
     endsGroup: startsGroup(index - 1),
+    missingCount: countMissingMessages(messages[index + 1], message),
     hasReadReceipt: message === lastReadMessage,
   }));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../services';
 
 const FORMAT_VERSION = 1;
+const ROOT_PREFIX = 'queryCache/';
 const MAX_ENTRY_COUNT = 150;
 /** Android cannot read back an AsyncStorage entry of more than about 2 MB, and a character takes up to 3 bytes. */
 const MAX_ENTRY_LENGTH = 600_000;
@@ -28,16 +29,16 @@ export function createCacheStorage(
   userId: string,
   appVersion: string,
 ) {
-  const keyPrefix = `queryCache/${userId}/`;
+  const keyPrefix = `${ROOT_PREFIX}${userId}/`;
   const version = `${FORMAT_VERSION}/${appVersion}`;
 
   function getKey(queryKey: QueryKey): string {
     return `${keyPrefix}${queryKey[1]}/${JSON.stringify(queryKey)}`;
   }
 
-  async function listKeys(): Promise<string[]> {
+  async function listKeys(prefix: string): Promise<string[]> {
     const keys = await storage.getAllKeys();
-    return keys.filter(key => key.startsWith(keyPrefix));
+    return keys.filter(key => key.startsWith(prefix));
   }
 
   async function readEntry(key: string): Promise<CacheEntry | undefined> {
@@ -57,7 +58,7 @@ export function createCacheStorage(
   return {
     /** Returns the most recent entries, and removes the unreadable and the older ones. */
     async readEntries(): Promise<CacheEntry[]> {
-      const keys = await listKeys();
+      const keys = await listKeys(keyPrefix);
       const entries = (await Promise.all(keys.map(readEntry)))
         .filter(entry => entry !== undefined)
         .sort((left, right) => right.updatedAt - left.updatedAt)
@@ -79,9 +80,9 @@ export function createCacheStorage(
       return storage.removeItem(getKey(queryKey));
     },
 
-    /** Removes the entries of every building that is not in `buildingIds`. */
+    /** Removes the entries of other accounts, and of every building that is not in `buildingIds`. */
     async retainBuildings(buildingIds: readonly string[]): Promise<void> {
-      const keys = await listKeys();
+      const keys = await listKeys(ROOT_PREFIX);
       await removeKeys(
         keys.filter(
           key => !buildingIds.some(id => key.startsWith(`${keyPrefix}${id}/`)),

@@ -12,13 +12,17 @@ interface MessageRowProps extends ThreadRow {
   peerName: string;
 }
 
-function DaySeparator({ instant }: { instant: string }) {
-  const format = useFormat();
+function Separator({ label }: { label: string }) {
   return (
     <View className="flex-row items-center gap-3 pb-1 pt-4">
       <View className="h-px flex-1 bg-border" />
-      <Text role="heading" variant="caption" weight="medium">
-        {format.day(instant)}
+      <Text
+        role="heading"
+        variant="caption"
+        weight="medium"
+        className="shrink text-center"
+      >
+        {label}
       </Text>
       <View className="h-px flex-1 bg-border" />
     </View>
@@ -95,10 +99,15 @@ function MessageFooter({ message, endsGroup, hasReadReceipt }: ThreadRow) {
 }
 
 function MessageRowView(props: MessageRowProps) {
-  const { message, isOwn, startsDay, startsGroup } = props;
+  const { message, isOwn, startsDay, startsGroup, missingCount } = props;
+  const { t } = useTranslation('messages');
+  const format = useFormat();
   return (
     <View testID="message-row" className="px-4">
-      {startsDay && <DaySeparator instant={message.sentAt} />}
+      {missingCount > 0 && (
+        <Separator label={t('thread.missing', { count: missingCount })} />
+      )}
+      {startsDay && <Separator label={format.day(message.sentAt)} />}
       <View
         className={cn(
           'gap-1',

@@ -7,10 +7,12 @@ import {
   useWriteQueue,
 } from '../../../shared/writeQueue';
 import { useMessages } from '../queries';
-import { getOldestSequence, mergeMessages } from '../threadCache';
+import { getNewestSequence, getOldestSequence } from '../threadCache';
 import { buildThreadRows } from '../threadRows';
 import type { Conversation, Message } from '../types';
 import { useReadMarker } from './useReadMarker';
+
+const NO_MESSAGES: Message[] = [];
 
 export type Thread = ReturnType<typeof useThread>;
 
@@ -21,13 +23,16 @@ export function useThread(conversation: Conversation) {
   const { enqueue } = useWriteQueue<Message>('message');
   const { query, historyMutation } = useMessages(id);
 
-  // Offline, the conversation's last message may be the only copy of what arrived most recently.
+  const loadedMessages = query.data ?? NO_MESSAGES;
+  // When the thread cannot load, the conversation may still hold a newer message.
+  const showsLastMessage =
+    (query.isPaused || query.isError) &&
+    lastMessage !== null &&
+    lastMessage.sequence > getNewestSequence(loadedMessages);
   const storedMessages = useMemo(
     () =>
-      query.isPaused && lastMessage
-        ? mergeMessages(query.data ?? [], [lastMessage])
-        : (query.data ?? []),
-    [lastMessage, query.data, query.isPaused],
+      showsLastMessage ? [lastMessage, ...loadedMessages] : loadedMessages,
+    [lastMessage, loadedMessages, showsLastMessage],
   );
   const messages = useQueuedItems('message', storedMessages, {
     position: 'start',
@@ -44,7 +49,7 @@ export function useThread(conversation: Conversation) {
   );
   const hasHistory = getOldestSequence(query.data) > 1;
 
-  useReadMarker(conversation, storedMessages);
+  useReadMarker(conversation, loadedMessages);
 
   function loadHistory() {
     if (hasHistory && !historyMutation.isPending) {

@@ -18,9 +18,9 @@ function LoadingScreen({ query }: { query: UseQueryResult }) {
 }
 
 function ConversationById({ id }: { id: string }) {
-  const query = useConversation(id);
-  return query.data ? (
-    <ConversationView key={id} conversation={query.data} />
+  const { query, conversation } = useConversation(id);
+  return conversation ? (
+    <ConversationView key={id} conversation={conversation} />
   ) : (
     <LoadingScreen query={query} />
   );

@@ -66,6 +66,28 @@ it('opens a listed conversation offline, on its last message', async () => {
   );
 });
 
+it('marks the gap between cached messages and the last message, offline', async () => {
+  const conversation = server.messages.addConversation();
+  server.messages.addMessage(conversation, { body: 'Cached' });
+  const app = await renderApp({
+    route: ['Conversation', { conversationId: conversation.id }],
+  });
+  await screen.findByText('Cached');
+  app.setOnline(false);
+  server.messages.addMessage(conversation, { body: 'Missed' });
+  server.messages.addMessage(conversation, { body: 'Latest' });
+  await app.restart();
+  app.setOnline(true);
+  app.navigate('Conversations');
+  await screen.findByText('Latest');
+  app.setOnline(false);
+
+  await pressButton(/Minjun Kim/);
+
+  await screen.findByText('1 more message loads when you reconnect');
+  expect(screen.getByText('Cached')).toBeOnTheScreen();
+});
+
 it('marks a conversation that has a pending message', async () => {
   receiveMessage('Lunch at noon?');
   const app = await renderApp({ route: ['Conversations'] });

@@ -18,6 +18,8 @@ export const en = {
   thread: {
     placeholder: 'Write a message',
     read: 'Read',
+    missing_one: '{{count}} more message loads when you reconnect',
+    missing_other: '{{count}} more messages load when you reconnect',
     emptyTitle: 'Say hello to {{name}}',
     emptyMessage: 'Only the two of you can see this conversation.',
     historyError: "Couldn't load earlier messages.",
@@ -57,6 +59,7 @@ export const ko: Translation<typeof en> = {
   thread: {
     placeholder: '메시지 입력',
     read: '읽음',
+    missing_other: '다시 연결되면 메시지 {{count}}개를 더 불러옵니다',
     emptyTitle: '{{name}}님에게 인사를 건네 보세요',
     emptyMessage: '이 대화는 두 사람만 볼 수 있습니다.',
     historyError: '이전 메시지를 불러오지 못했습니다.',

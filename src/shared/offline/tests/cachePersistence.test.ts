@@ -50,3 +50,18 @@ it('skips an entry that Android could not read back', async () => {
     await storeAndRestore(['post', 'building'], '가'.repeat(700_000)),
   ).toBeUndefined();
 });
+
+it("removes a previous account's entries", async () => {
+  const storage = createMemoryStorage();
+  await createCacheStorage(storage, 'user-a', '1.0').saveEntry({
+    queryKey: ['post', 'building'],
+    data: [],
+    updatedAt: 1,
+  });
+
+  await createCacheStorage(storage, 'user-b', '1.0').retainBuildings([
+    'building',
+  ]);
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
