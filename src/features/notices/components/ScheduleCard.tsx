@@ -19,6 +19,12 @@ export function ScheduleCard({ start, end, isOnCalendar }: ScheduleCardProps) {
   const navigation = useNavigation();
   const format = useFormat();
 
+  const isSingleDay = !end || format.localDate(start) === format.localDate(end);
+  const times = end ? [start, end] : [start];
+  const lines = isSingleDay
+    ? [format.longDate(start), times.map(time => format.time(time)).join(' – ')]
+    : [`${format.dateTime(start)} –`, format.dateTime(end)];
+
   function openCalendar() {
     navigation.navigate(
       'Tabs',
@@ -34,7 +40,7 @@ export function ScheduleCard({ start, end, isOnCalendar }: ScheduleCardProps) {
     >
       <IconTile icon={CalendarClock} />
       <View className="flex-1 gap-0.5">
-        <Text variant="heading">{format.dateTimeRange(start, end)}</Text>
+        <Text variant="heading">{lines.join('\n')}</Text>
         <Text variant="caption">
           {t(isOnCalendar ? 'detail.openCalendar' : 'detail.calendarPending')}
         </Text>

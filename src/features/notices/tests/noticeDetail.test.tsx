@@ -49,7 +49,7 @@ test('a tenant has no manager menu', async () => {
 test("the event is shown in the building's time zone", async () => {
   await openNotice('tenant', { eventStart: '2027-02-28T15:30:00Z' });
 
-  expect(screen.getByText(/Mar 1.*12:30/)).toBeOnTheScreen();
+  expect(screen.getByText(/March 1\s12:30/)).toBeOnTheScreen();
 });
 
 test('sharing sends the title and the body', async () => {
