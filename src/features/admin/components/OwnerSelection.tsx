@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
+import { Pressable } from 'react-native';
 
 import { useTranslation } from '../../../shared/i18n';
 import {
@@ -76,21 +77,28 @@ export function OwnerSelection({
         items={items.filter(owner => owner.id !== excludedId)}
         keyExtractor={owner => owner.id}
         renderItem={({ id, name, units }) => (
-          <ListRow
-            title={name}
-            subtitle={formatOwnedUnits(units)}
-            trailing={
-              <Checkbox
-                isLabelHidden
-                label={t('owners.select', {
-                  name,
-                  units: formatOwnedUnits(units),
-                })}
-                isChecked={selectedIds.includes(id)}
-                onChange={() => toggleId(id)}
-              />
-            }
-          />
+          // The whole row toggles for touch. Screen readers use the checkbox.
+          <Pressable
+            accessible={false}
+            className="active:bg-muted"
+            onPress={() => toggleId(id)}
+          >
+            <ListRow
+              title={name}
+              subtitle={formatOwnedUnits(units)}
+              trailing={
+                <Checkbox
+                  isLabelHidden
+                  label={t('owners.select', {
+                    name,
+                    units: formatOwnedUnits(units),
+                  })}
+                  isChecked={selectedIds.includes(id)}
+                  onChange={() => toggleId(id)}
+                />
+              }
+            />
+          </Pressable>
         )}
         empty={{
           icon: KeyRound,

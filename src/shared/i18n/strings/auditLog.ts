@@ -33,7 +33,7 @@ export const en = {
     voteCancelled: 'Cancelled the vote “{{subject}}”',
     voteReminderSent: 'Sent a reminder for “{{subject}}”',
     ownerExcluded: 'Excluded {{subject}} from a vote',
-    ballotRecorded: 'Recorded a paper or proxy ballot for {{subject}}',
+    ballotRecorded: 'Recorded a ballot for {{subject}}',
     contentHidden: 'Hid something {{member}} wrote',
     contentRestored: 'Restored something {{member}} wrote',
     reportDismissed: 'Dismissed a report',
