@@ -1,4 +1,5 @@
 import { createRegisterFile } from '../dev/fakes/registerFile';
+import { APP_STORAGE_PREFIX } from '../dev/preview/protocol';
 import {
   addMember,
   createBuilding,
@@ -106,8 +107,14 @@ defineFeature(loadFeatureFile('admin'), scenario => {
     let member: Person;
 
     async function isNoticeStored() {
-      const storage = await memberPhone.page.context().storageState();
-      return JSON.stringify(storage).includes(NOTICE_TITLE);
+      const { origins } = await memberPhone.page.context().storageState();
+      // The other entries are the fake device's, whose notification tray also holds the title.
+      return origins
+        .flatMap(origin => origin.localStorage)
+        .some(
+          ({ name, value }) =>
+            name.startsWith(APP_STORAGE_PREFIX) && value.includes(NOTICE_TITLE),
+        );
     }
 
     given('a member has a notice on their open phone', async () => {
