@@ -141,13 +141,11 @@ export class TypedRouter {
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      response
-        .status(error.status)
-        .json({
-          code: error.code,
-          message: error.message,
-          fields: error.fields,
-        });
+      response.status(error.status).json({
+        code: error.code,
+        message: error.message,
+        fields: error.fields,
+      });
     }
   }
 }
