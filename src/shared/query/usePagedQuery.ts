@@ -5,6 +5,7 @@ import {
   keepPreviousData,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useIsOnline } from './useIsOnline';
 
 export interface Page<Item> {
   items: Item[];
@@ -31,13 +32,16 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
   keepsPreviousItems,
   ...options
 }: PagedQueryOptions<ItemPage>) {
+  const isOnline = useIsOnline();
   const query = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) =>
       fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: lastPage => lastPage.nextCursor,
-    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    // Offline, the new key never loads, so the previous items would pass for its result.
+    placeholderData:
+      keepsPreviousItems && isOnline ? keepPreviousData : undefined,
   });
   const items = useMemo<ItemPage['items']>(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
