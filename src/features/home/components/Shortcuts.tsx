@@ -32,7 +32,7 @@ const COMMON_SHORTCUTS = [
 ] as const;
 const MEMBER_SHORTCUT = {
   route: 'Members',
-  labelKey: 'shortcuts.people',
+  labelKey: 'shortcuts.members',
   icon: Users,
   tone: 'warning',
 } as const;

@@ -18,7 +18,7 @@ export const en = {
     votes: 'Votes',
     directory: 'Directory',
     marketplace: 'Marketplace',
-    people: 'People',
+    members: 'Members',
     admin: 'Admin',
   },
   pending: {
@@ -58,7 +58,7 @@ export const ko: Translation<typeof en> = {
     votes: '투표',
     directory: '입주사',
     marketplace: '장터',
-    people: '구성원',
+    members: '구성원',
     admin: '관리',
   },
   pending: {

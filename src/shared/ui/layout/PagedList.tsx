@@ -196,5 +196,5 @@ function NextPageStatus({
 
 /** Holds the search field and filters above a list. */
 export function ListToolbar({ children }: { children: ReactNode }) {
-  return <View className="gap-2 px-4 pb-2">{children}</View>;
+  return <View className="gap-2 px-4 pb-2 pt-1">{children}</View>;
 }
