@@ -67,6 +67,23 @@ export const boardScreens: ScreenSpec[] = [
       return ['PostDetail', { postId: items[0]!.targetId }];
     },
   },
+  {
+    name: 'pending-post',
+    user: 'tenant',
+    route: BOARD_ROUTE,
+    interact: async (phone, pickText) => {
+      await phone.pressButton(pickText({ en: 'New post', ko: '글쓰기' }));
+      await phone.setOnline(false);
+      await phone.fillField(
+        pickText({ en: 'Your post', ko: '내용' }),
+        'The B2 barrier is stuck. Use the east exit.',
+      );
+      await phone.pressButton(pickText({ en: 'Post', ko: '등록' }));
+      await phone.waitForText(
+        pickText({ en: 'Waiting to send', ko: '전송 대기 중' }),
+      );
+    },
+  },
   { name: 'new-post', user: 'tenant', route: ['PostForm', {}] },
   {
     name: 'edit-post',

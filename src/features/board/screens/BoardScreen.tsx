@@ -11,6 +11,7 @@ import {
   SearchField,
 } from '../../../shared/ui';
 import { FailedComments } from '../components/FailedComments';
+import { FeedSkeleton } from '../components/FeedSkeleton';
 import { PostCard } from '../components/PostCard';
 import { useFailedComments, usePosts } from '../queries';
 
@@ -51,6 +52,7 @@ export function BoardScreen() {
             <FailedComments comments={failedComments} />
           )
         }
+        skeleton={<FeedSkeleton />}
         empty={{
           icon: MessagesSquare,
           title: t('empty.title'),

@@ -34,6 +34,24 @@ async function writePost(body: string) {
   await pressButton('Post');
 }
 
+async function writePostWithPhotos(photoCount: number) {
+  const images = Array.from({ length: photoCount }, (_, index) => ({
+    uri: `data:image/jpeg,${index}`,
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 1000,
+    width: 800,
+    height: 600,
+  }));
+  await openBoard({
+    device: { imagePickerResult: { status: 'picked', images } },
+  });
+  await pressButton('New post');
+  await fillField('Your post', 'Found this');
+  await pressButton('Add photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+}
+
 function waitUntilAbsent(text: string) {
   return waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
@@ -103,26 +121,19 @@ test('a post written offline is pending, and is sent once after reconnecting', a
 });
 
 test('a post is sent with its uploaded photo', async () => {
-  const photo = {
-    uri: 'file:///photo.jpg',
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    sizeBytes: 1000,
-    width: 800,
-    height: 600,
-  };
-  await openBoard({
-    device: { imagePickerResult: { status: 'picked', images: [photo] } },
-  });
-  await pressButton('New post');
-  await fillField('Your post', 'Found this');
+  await writePostWithPhotos(1);
 
-  await pressButton('Add photo');
-  await screen.findByRole('button', { name: /Remove photo/ });
   await pressButton('Post');
 
   await waitFor(() => expect(server.board.posts[0]?.images).toHaveLength(1));
   expect(server.board.posts[0]?.images).toEqual(server.images.uploadedIds);
+});
+
+test('a sixth photo cannot be attached', async () => {
+  await writePostWithPhotos(6);
+
+  expect(screen.getByText('5 / 5')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
 });
 
 test('character 5,001 is refused beside the field', async () => {

@@ -22,9 +22,14 @@ export function CompanyCard({ company }: { company: Company }) {
     >
       <CompanyLogo company={company} size="lg" />
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={2}>
-          {company.name}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="heading" numberOfLines={2} className="shrink">
+            {company.name}
+          </Text>
+          {membership.companyId === company.id && (
+            <Badge tone="info" label={t('ownCompany')} />
+          )}
+        </View>
         {company.industry !== '' && (
           <Text variant="secondary" numberOfLines={1}>
             {company.industry}
@@ -39,9 +44,6 @@ export function CompanyCard({ company }: { company: Company }) {
           </View>
         )}
       </View>
-      {membership.companyId === company.id && (
-        <Badge tone="info" label={t('ownCompany')} />
-      )}
     </Card>
   );
 }

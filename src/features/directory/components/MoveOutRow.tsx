@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from '../../../shared/i18n';
 import {
   ListRow,
@@ -11,7 +13,10 @@ import {
 import { useMoveOutCompany } from '../queries';
 import type { CompanyProfile } from '../types';
 
-const MEMBER_OUTCOMES = ['keepMembers', 'removeMembers'] as const;
+const MEMBER_OUTCOMES = [
+  { value: 'keepMembers', icon: UserRoundCheck },
+  { value: 'removeMembers', icon: UserRoundX },
+] as const;
 
 export function MoveOutRow({ company }: { company: CompanyProfile }) {
   const { t } = useTranslation('directory');
@@ -24,9 +29,10 @@ export function MoveOutRow({ company }: { company: CompanyProfile }) {
 
   function chooseMemberOutcome() {
     return showActionSheet({
-      title: t('moveOut.membersQuestion'),
-      options: MEMBER_OUTCOMES.map(value => ({
+      title: t('moveOut.membersQuestion', { name }),
+      options: MEMBER_OUTCOMES.map(({ value, icon }) => ({
         value,
+        icon,
         label: t(`moveOut.${value}.label`),
         description: t(`moveOut.${value}.description`),
       })),

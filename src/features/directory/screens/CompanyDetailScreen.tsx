@@ -8,8 +8,8 @@ import { useInvalidate } from '../../../shared/query';
 import { useBuilding } from '../../../shared/session';
 import {
   Badge,
-  Button,
   Card,
+  IconButton,
   QueryScreen,
   RowGroup,
   Screen,
@@ -34,9 +34,7 @@ export function CompanyDetailScreen({
   const invalidate = useInvalidate();
   const query = useCompany(companyId);
   const editButton = (
-    <Button
-      size="sm"
-      variant="ghost"
+    <IconButton
       icon={Pencil}
       label={t('form.editTitle')}
       onPress={() => navigation.navigate('CompanyForm', { companyId })}

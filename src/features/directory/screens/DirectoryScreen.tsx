@@ -11,6 +11,7 @@ import {
   FloatingActionButton,
   ListToolbar,
   PagedList,
+  RowListSkeleton,
   Screen,
   SearchField,
   Text,
@@ -94,6 +95,7 @@ export function DirectoryScreen({ navigation }: ScreenProps<'Directory'>) {
         items={companies}
         keyExtractor={company => company.id}
         renderItem={company => <CompanyCard company={company} />}
+        skeleton={<RowListSkeleton />}
         empty={{
           icon: Building,
           title: t('empty.title'),

@@ -111,7 +111,7 @@ function CaseActions({ moderationCase }: CaseProps) {
         <Button
           size="sm"
           variant="secondary"
-          className="grow"
+          className="min-w-24 flex-1"
           label={t('queue.view')}
           onPress={openContent}
         />
@@ -120,7 +120,7 @@ function CaseActions({ moderationCase }: CaseProps) {
         <Button
           size="sm"
           variant="secondary"
-          className="grow"
+          className="min-w-24 flex-1"
           label={t('queue.manageSender')}
           onPress={() =>
             navigation.navigate('AdminMemberDetail', {
@@ -133,7 +133,7 @@ function CaseActions({ moderationCase }: CaseProps) {
         <Button
           size="sm"
           variant="secondary"
-          className="grow"
+          className="min-w-24 flex-1"
           label={t('decisions.dismiss')}
           onPress={() => applyDecision(target, 'dismiss')}
         />
@@ -142,7 +142,7 @@ function CaseActions({ moderationCase }: CaseProps) {
         <Button
           size="sm"
           variant="destructive"
-          className="grow"
+          className="min-w-24 flex-1"
           label={t('decisions.hide')}
           onPress={() => applyDecision(target, 'hide')}
         />
@@ -150,7 +150,7 @@ function CaseActions({ moderationCase }: CaseProps) {
       {status === 'hidden' && (
         <Button
           size="sm"
-          className="grow"
+          className="min-w-24 flex-1"
           label={t('decisions.restore')}
           onPress={() => applyDecision(target, 'restore')}
         />

@@ -45,7 +45,7 @@ export const en = {
   moveOut: {
     action: 'Move company out',
     hint: 'Removes the company and its listings from the building.',
-    membersQuestion: 'What about its members?',
+    membersQuestion: 'What about the members of {{name}}?',
     keepMembers: {
       label: 'Keep them in the building',
       description: 'They stay as members without a company.',
@@ -118,7 +118,7 @@ export const ko: Translation<typeof en> = {
   moveOut: {
     action: '퇴거 처리',
     hint: '입주사 정보와 등록된 서비스가 삭제됩니다.',
-    membersQuestion: '소속 직원은 어떻게 할까요?',
+    membersQuestion: '{{name}} 직원은 어떻게 할까요?',
     keepMembers: {
       label: '구성원으로 남기기',
       description: '소속 없이 계속 이용할 수 있습니다.',
