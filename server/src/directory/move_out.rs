@@ -13,6 +13,7 @@ use crate::{
     error::{ApiError, ApiResult},
     http::{PathId, Query},
     images::{self, Parent},
+    memberships,
     realtime::{self, Audience, Resource},
     state::AppState,
 };
@@ -53,19 +54,18 @@ pub async fn move_out_company(
     .await?
     .ok_or_else(ApiError::not_found)?;
 
+    let membership_ids =
+        sqlx::query_scalar!("SELECT id FROM memberships WHERE company_id = $1", id)
+            .fetch_all(&mut *transaction)
+            .await?;
     if options.remove_members == Some(true) {
         remove_tenants(&mut transaction, &manager, id).await?;
     }
-    let membership_ids = sqlx::query_scalar!(
-        "UPDATE memberships SET company_id = NULL WHERE company_id = $1 RETURNING id",
-        id
-    )
-    .fetch_all(&mut *transaction)
-    .await?;
     let listing_ids =
         sqlx::query_scalar!("DELETE FROM listings WHERE company_id = $1 RETURNING id", id)
             .fetch_all(&mut *transaction)
             .await?;
+    // The foreign key clears `memberships.company_id`.
     sqlx::query!("DELETE FROM companies WHERE id = $1", id).execute(&mut *transaction).await?;
     for parent in listing_ids.iter().copied().map(Parent::Listing).chain([Parent::Company(id)]) {
         images::release(&mut transaction, parent).await?;
@@ -92,21 +92,12 @@ async fn remove_tenants(
     connection: &mut PgConnection,
     manager: &Manager,
     company_id: Uuid,
-) -> sqlx::Result<()> {
-    let user_ids = sqlx::query_scalar!(
-        "UPDATE memberships SET status = 'removed'
-         WHERE company_id = $1 AND role = 'tenant' AND status = 'approved' RETURNING user_id",
+) -> ApiResult<()> {
+    let membership_ids = sqlx::query_scalar!(
+        "SELECT id FROM memberships WHERE company_id = $1 AND role = 'tenant' AND status = 'approved'",
         company_id,
     )
     .fetch_all(&mut *connection)
     .await?;
-    for user_id in user_ids {
-        AuditEntry {
-            subject_user_id: Some(user_id),
-            ..AuditEntry::new(AuditAction::MemberRemoved, "")
-        }
-        .record(connection, manager)
-        .await?;
-    }
-    Ok(())
+    memberships::remove_members(connection, manager, &membership_ids).await
 }

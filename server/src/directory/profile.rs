@@ -157,6 +157,9 @@ async fn save_profile(
     check_floor(changes.floor)?;
 
     let name = changes.name.as_deref().unwrap_or(&company.name);
+    if name != company.name && !member.is_manager() {
+        check_name_is_free(connection, &company, name).await?;
+    }
     let industry = changes.industry.as_deref().unwrap_or(&company.industry);
     let unit_number = changes.unit_number.as_deref().unwrap_or(&company.unit_number);
     let description = changes.description.as_deref().unwrap_or(&company.description);
@@ -185,6 +188,27 @@ async fn save_profile(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Keeps a member from presenting their company as another. A manager may repeat a name.
+async fn check_name_is_free(
+    connection: &mut PgConnection,
+    company: &Company,
+    name: &str,
+) -> ApiResult<()> {
+    let existing_id =
+        sqlx::query_scalar!("SELECT find_company_by_name($1, $2)", company.building_id, name)
+            .fetch_one(connection)
+            .await?;
+    if existing_id.is_none_or(|id| id == company.id) {
+        return Ok(());
+    }
+    let error = ApiError::conflict(
+        "company_name_taken",
+        "Another company in this building has this name.",
+        "같은 이름의 입주사가 이미 있습니다.",
+    );
+    Err(error.on_field("name"))
 }
 
 fn check_floor(floor: Option<i32>) -> ApiResult<()> {

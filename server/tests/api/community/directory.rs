@@ -93,6 +93,24 @@ async fn confirmed_member_edits_only_the_given_fields() {
 }
 
 #[tokio::test]
+async fn member_cannot_rename_their_company_to_the_name_of_another() {
+    let community = Community::start().await;
+    create_company(&community.manager, "Daon Design", "Design", 5).await;
+    let id = community.create_company_of(&community.author, "Hanbit Soft").await;
+
+    let response = community
+        .author
+        .patch(&format!("B/companies/{id}"), json!({ "name": "daon design" }))
+        .await;
+
+    response.expect_error(409, "company_name_taken");
+    assert_eq!(
+        list_field(&community.reader, "B/companies", "name").await,
+        ["Daon Design", "Hanbit Soft"]
+    );
+}
+
+#[tokio::test]
 async fn colleague_can_keep_a_logo_that_another_member_uploaded() {
     let community = Community::start().await;
     let id = community.create_company_of(&community.author, "Hanbit Soft").await;

@@ -185,3 +185,17 @@ test('choosing a member opens a conversation', async () => {
     params: { userId: user.id },
   });
 });
+
+test('a filter chosen offline does not list companies that fail it', async () => {
+  addCompanies();
+  const app = await renderApp({ route: ['Directory'] });
+  await screen.findByText('3 companies');
+  await pressButton('Floor');
+  await screen.findByRole('button', { name: '5F' });
+  app.setOnline(false);
+
+  await pressButton('5F');
+
+  await screen.findByText("Couldn't load this");
+  expect(screen.queryByText('Byte Lab')).toBeNull();
+});
