@@ -63,7 +63,7 @@ export function ResolutionBars({
         >
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="caption">
-              {t('result.fraction', fractions[measure])}
+              {t(`result.fractions.${measure}`, fractions[measure])}
             </Text>
             <Badge
               label={shortfalls[measure] ?? t('result.reached')}

@@ -11,17 +11,25 @@ export function VoteFacts({ vote }: { vote: Vote }) {
   const { t } = useTranslation('votes');
   const format = useFormat();
   const { formatBallotCount } = useVoteText();
-  const endsAt = vote.closedAt ?? vote.deadline;
-  const isOpen = vote.status === 'open';
+  const formatDeadline = vote.status === 'open' ? format.timeLeft : format.date;
 
   return (
     <View className="flex-row gap-3">
-      <StatTile
-        icon={Clock}
-        label={t(vote.closedAt ? 'detail.ended' : 'detail.deadline')}
-        value={isOpen ? format.timeLeft(endsAt) : format.date(endsAt)}
-        caption={isOpen ? format.dateTime(endsAt) : format.time(endsAt)}
-      />
+      {vote.closedAt ? (
+        <StatTile
+          icon={Clock}
+          label={t('detail.status')}
+          value={t(`statuses.${vote.status}`)}
+          caption={format.dateTime(vote.closedAt)}
+        />
+      ) : (
+        <StatTile
+          icon={Clock}
+          label={t('detail.deadline')}
+          value={formatDeadline(vote.deadline)}
+          caption={format.dateTime(vote.deadline)}
+        />
+      )}
       {vote.participation && (
         <StatTile
           icon={Users}

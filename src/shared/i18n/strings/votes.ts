@@ -66,7 +66,7 @@ export const en = {
   detail: {
     title: 'Vote',
     deadline: 'Deadline',
-    ended: 'Ended',
+    status: 'Status',
     participation: 'Participation by area',
     ballotCount: '{{cast}} of {{total}} owners',
     areaVoted: '{{percent}} of the area voted',
@@ -110,10 +110,10 @@ export const en = {
       'Your ballot counts for {{area}}. It is final and can’t be changed.',
     confirm: 'Confirm vote',
     recorded: 'Your ballot was recorded',
-    app: 'Cast {{date}} · {{area}}',
-    paper: 'Paper ballot entered by the office {{date}} · {{area}}',
+    app: 'Cast {{date}}\nCounts for {{area}}',
+    paper: 'Paper ballot entered by the office {{date}}\nCounts for {{area}}',
     proxy:
-      'Cast by your proxy {{name}}, entered by the office {{date}} · {{area}}',
+      'Cast by your proxy {{name}}, entered by the office {{date}}\nCounts for {{area}}',
     areaPrivacy:
       'Nobody else is shown your choice, but this is not a secret ballot: an area can identify its owner.',
     resolutionPrivacy:
@@ -141,7 +141,10 @@ export const en = {
     strictThreshold: 'The marker shows {{percent}}, which “For” must exceed.',
     owners: 'Owners in favor',
     area: 'Area in favor',
-    fraction: '{{part}} of {{total}}',
+    fractions: {
+      owners: '{{part}} of {{total}} owners',
+      area: '{{part}} of {{total}}',
+    },
     moreOwners_one: '{{formattedCount}} more owner',
     moreOwners_other: '{{formattedCount}} more owners',
     moreArea: '{{area}} more',
@@ -333,7 +336,7 @@ export const ko: Translation<typeof en> = {
   detail: {
     title: '투표',
     deadline: '마감',
-    ended: '종료',
+    status: '상태',
     participation: '참여율(면적)',
     ballotCount: '{{total}}명 중 {{cast}}명 투표',
     areaVoted: '면적 기준 참여율 {{percent}}',
@@ -375,9 +378,9 @@ export const ko: Translation<typeof en> = {
       '의결권 {{area}}가 반영됩니다. 투표한 뒤에는 바꿀 수 없습니다.',
     confirm: '투표 확정',
     recorded: '투표가 접수되었습니다',
-    app: '{{date}} 투표 · {{area}}',
-    paper: '서면 투표, {{date}} 관리사무소 입력 · {{area}}',
-    proxy: '대리인 {{name}} 투표, {{date}} 관리사무소 입력 · {{area}}',
+    app: '{{date}} 투표\n의결권 {{area}}',
+    paper: '서면 투표, {{date}} 관리사무소 입력\n의결권 {{area}}',
+    proxy: '대리인 {{name}} 투표, {{date}} 관리사무소 입력\n의결권 {{area}}',
     areaPrivacy:
       '선택 내용은 다른 사람에게 표시되지 않지만, 면적으로 소유자를 짐작할 수 있어 비밀 투표는 아닙니다.',
     resolutionPrivacy:
@@ -405,7 +408,10 @@ export const ko: Translation<typeof en> = {
     strictThreshold: '세로선은 의결 기준({{percent}} 초과)입니다.',
     owners: '찬성한 구분소유자',
     area: '찬성한 면적',
-    fraction: '{{total}} 중 {{part}}',
+    fractions: {
+      owners: '{{total}}명 중 {{part}}명',
+      area: '{{total}} 중 {{part}}',
+    },
     moreOwners_other: '{{formattedCount}}명 부족',
     moreArea: '{{area}} 부족',
     reached: '충족',
