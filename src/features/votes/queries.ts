@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
 } from '@tanstack/react-query';
 import { useApi, useSocketEvent, type Schemas } from '../../shared/api';
 import { useAssertOnline } from '../../shared/offline';
@@ -44,8 +45,19 @@ export function useVote(voteId: string) {
     }
   });
 
-  return useQuery({
+  /** A list holds whole votes, so a listed vote opens at once, and offline too. */
+  function findListedVote(): Vote | undefined {
+    return queryClient
+      .getQueriesData<InfiniteData<{ items: Vote[] }>>({
+        queryKey: queryKeys.vote(buildingId, 'list'),
+      })
+      .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
+      .find(vote => vote.id === voteId);
+  }
+
+  return useQuery<Vote>({
     queryKey,
+    placeholderData: findListedVote,
     queryFn: ({ signal }) =>
       api.get(VOTE_PATH, { path: { buildingId, id: voteId }, signal }),
   });

@@ -46,12 +46,13 @@ export function VoteFormScreen({ route }: ScreenProps<'VoteForm'>) {
 function DraftLoader({ voteId }: { voteId: string }) {
   const { t } = useTranslation('votes');
   const query = useVote(voteId);
-  return query.data ? (
+  // The form reads its values once, so it waits for the current draft.
+  return query.data && !query.isPlaceholderData ? (
     <VoteForm draft={query.data} />
   ) : (
     <Screen title={t('form.editTitle')}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
+        {() => <DetailSkeleton />}
       </QueryView>
     </Screen>
   );

@@ -41,3 +41,14 @@ test('a failed list loads on retry', async () => {
 
   expect(await screen.findByText('Repaint the lobby')).toBeOnTheScreen();
 });
+
+test('a listed vote opens offline', async () => {
+  addVote({ description: 'Work would start in May.' });
+  const app = await renderApp({ role: 'owner', route: ['Votes'] });
+  const title = await screen.findByText('Repaint the lobby');
+
+  app.setOnline(false);
+  fireEvent.press(title);
+
+  expect(await screen.findByText('Work would start in May.')).toBeOnTheScreen();
+});
