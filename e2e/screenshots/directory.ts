@@ -75,12 +75,13 @@ export const directoryScreens: ScreenSpec[] = [
     name: 'member-company',
     user: 'manager',
     route: ['Members'],
-    interact: (phone, pickText) =>
-      phone.pressButton(
-        pickText({
-          en: 'Change company of Daniel Choi',
-          ko: 'Daniel Choi님 소속 변경',
-        }),
-      ),
+    interact: async (phone, pickText) => {
+      await phone.pressButton(
+        pickText({ en: 'Actions for Daniel Choi', ko: 'Daniel Choi님 메뉴' }),
+      );
+      await phone.pressButton(
+        pickText({ en: 'Change company', ko: '소속 변경' }),
+      );
+    },
   },
 ];

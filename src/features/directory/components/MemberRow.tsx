@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 import { useTranslation } from '../../../shared/i18n';
 import { useBuilding, useSession } from '../../../shared/session';
-import { Avatar, Badge, Icon, IconButton, ListRow } from '../../../shared/ui';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  IconButton,
+  ListRow,
+  useActionSheet,
+} from '../../../shared/ui';
 import type { DirectoryMember } from '../types';
 
 interface MemberRowProps {
@@ -19,6 +27,24 @@ export function MemberRow({ member, subtitle }: MemberRowProps) {
   const { isManager } = useBuilding();
   const { userId, membershipId, name, companyId } = member;
   const isSelf = useSession().user.id === userId;
+  const showActionSheet = useActionSheet();
+
+  async function openMenu() {
+    const action = await showActionSheet({
+      title: name,
+      options: [
+        {
+          value: 'changeCompany',
+          label: t('memberCompany.title'),
+          icon: ArrowRightLeft,
+        },
+      ],
+    });
+    if (action === 'changeCompany') {
+      navigation.navigate('MemberCompany', { membershipId, name, companyId });
+    }
+  }
+
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
@@ -46,16 +72,10 @@ export function MemberRow({ member, subtitle }: MemberRowProps) {
       {isManager && (
         <View className="pr-2">
           <IconButton
-            icon={ArrowRightLeft}
+            icon={Ellipsis}
             color="muted"
-            label={t('memberCompany.action', { name })}
-            onPress={() =>
-              navigation.navigate('MemberCompany', {
-                membershipId,
-                name,
-                companyId,
-              })
-            }
+            label={t('members.menu', { name })}
+            onPress={openMenu}
           />
         </View>
       )}

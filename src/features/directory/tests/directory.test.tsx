@@ -80,7 +80,7 @@ test("a member has no controls on another company's profile", async () => {
   await screen.findByText('Minjun Kim');
   expect(
     screen.queryByRole('button', {
-      name: /Edit profile|Move company out|Change company|New listing/,
+      name: /Edit profile|Move company out|Actions for|New listing/,
     }),
   ).toBeNull();
 });
@@ -155,7 +155,8 @@ test('a manager moves a member to another company', async () => {
   );
   await renderApp({ role: 'manager', route: ['Members'] });
 
-  await pressButton('Change company of Minjun Kim');
+  await pressButton('Actions for Minjun Kim');
+  await pressButton('Change company');
   await pressButton(/Bluewave/);
   await pressButton('Move');
 
