@@ -48,7 +48,7 @@ pub fn compose_answer<'a>(
             .iter()
             .map(|passage| describe_item(formatter, &passage.document, None))
             .collect();
-        let list = formatter.format_list(&items, 0);
+        let list = items.join(formatter.choose("; ", ", "));
         sentences.push(
             formatter.choose(format!("Also: {list}."), format!("그 밖에 {list}도 있습니다.")),
         );
@@ -93,22 +93,16 @@ fn describe_list(
         _ => describe_item(formatter, document, range),
     };
     let items: Vec<String> = passages.iter().map(|passage| describe(&passage.document)).collect();
-    let list = formatter.format_list(&items, omitted_count);
-    match intent {
-        Intent::Calendar(range) if range.first == range.last => {
-            format!("{}: {list}.", formatter.format_date(range.first))
-        }
+    let heading = match intent {
+        Intent::Calendar(range) if range.first == range.last => formatter.format_date(range.first),
         Intent::Directory { floor } => {
             let floor = formatter.format_floor(floor);
-            formatter
-                .choose(format!("On {floor}: {list}."), format!("{floor} 입주사는 {list}입니다."))
+            formatter.choose(format!("On {floor}"), format!("{floor} 입주사"))
         }
-        Intent::RecentNotices => {
-            formatter.choose(format!("The latest notices: {list}."), format!("최근 공지: {list}."))
-        }
-        _ => formatter
-            .choose(format!("On the calendar: {list}."), format!("등록된 일정은 {list}입니다.")),
-    }
+        Intent::RecentNotices => formatter.choose("The latest notices", "최근 공지").to_owned(),
+        _ => formatter.choose("On the calendar", "등록된 일정").to_owned(),
+    };
+    formatter.format_list(&heading, &items, omitted_count)
 }
 
 /// Describes one item of a list. An item of a one-day `range` omits its date.

@@ -108,7 +108,7 @@ fn measure_term(term: &Term, text: &str, words: &[Word]) -> f64 {
 }
 
 fn measure_word(term: &Term, word: &Word) -> f64 {
-    if term.text == word.text {
+    if term.text.trim_end_matches('s') == word.text.trim_end_matches('s') {
         return 1.0;
     }
     let concept_strength = match word.kind {

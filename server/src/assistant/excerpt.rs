@@ -1,7 +1,7 @@
 //! Chooses the sentences of a relevant document that answer the question.
 
 use super::document::{Document, Passage};
-use super::evidence::{Evidence, Fragment};
+use super::evidence::{Evidence, Fragment, SYNONYM};
 use super::question::Question;
 use super::ranking::{Weight, sum_gains};
 use super::text::facts::FactType;
@@ -13,6 +13,9 @@ const STATED_FACT_GAIN: f64 = 1.2;
 const POSITION_DECAY: f64 = 0.94;
 /// A second statement of the fact is quoted when it gains this share of what the first does.
 const SECOND_FACT_RATIO: f64 = 0.75;
+/// Within one document, the asker's own word says far more than a related one.
+const STRENGTH_EXPONENT: i32 = 4;
+const MIN_ADDED_GAIN: f64 = 0.1;
 const MIN_STRENGTH: f64 = 0.7;
 
 pub fn build_passage(
@@ -54,7 +57,7 @@ fn choose_sentences(
     let gains: Vec<f64> = (0..sentences.len())
         .map(|index| {
             let fact_gain = if states_fact(index) { STATED_FACT_GAIN } else { 0.0 };
-            (sum_gains(&sentences[index].strengths, &weights) + fact_gain)
+            (sum_sharpened_gains(&sentences[index], &weights) + fact_gain)
                 * POSITION_DECAY.powi(index.min(5) as i32)
         })
         .collect();
@@ -65,17 +68,22 @@ fn choose_sentences(
     let other_indexes = || (0..sentences.len()).filter(|index| *index != best);
     let remaining_weights = discount_matched_terms(&weights, &sentences[best], 0.0);
     let compute_added_gain =
-        |index: usize| sum_gains(&sentences[index].strengths, &remaining_weights);
+        |index: usize| sum_sharpened_gains(&sentences[index], &remaining_weights);
     let second_fact = find_best_index(other_indexes(), |index| gains[index])
         .filter(|index| states_fact(*index) && gains[*index] >= gains[best] * SECOND_FACT_RATIO);
     let complement = find_best_index(
-        other_indexes().filter(|index| compute_added_gain(*index) > 0.0),
+        other_indexes().filter(|index| compute_added_gain(*index) > MIN_ADDED_GAIN),
         compute_added_gain,
     );
     // With no particular fact to state, a neighboring sentence usually completes the best one.
     let neighbor = if best + 1 < sentences.len() { Some(best + 1) } else { best.checked_sub(1) };
     let second = second_fact.or(complement).or(neighbor.filter(|_| !states_fact(best)));
     [Some(best), second].into_iter().flatten().collect()
+}
+
+fn sum_sharpened_gains(sentence: &Fragment, weights: &[Weight]) -> f64 {
+    let sharpen = |strength: &f64| strength.powi(STRENGTH_EXPONENT);
+    sum_gains(&sentence.strengths.iter().map(sharpen).collect::<Vec<_>>(), weights)
 }
 
 /// Returns the first of the `indexes` with the highest gain.
@@ -90,7 +98,7 @@ fn discount_matched_terms(weights: &[Weight], fragment: &Fragment, factor: f64) 
     let pairs = weights.iter().zip(&fragment.strengths);
     pairs
         .map(|(weight, strength)| {
-            let factor = if *strength >= MIN_STRENGTH { factor } else { 1.0 };
+            let factor = if *strength >= SYNONYM { factor } else { 1.0 };
             Weight { gain: weight.gain * factor, ..*weight }
         })
         .collect()

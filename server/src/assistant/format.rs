@@ -90,13 +90,14 @@ impl Formatter {
         self.choose(format!("unit {number}"), format!("{number}호"))
     }
 
-    /// Joins `items`, and counts the `omitted_count` items that follow them.
-    pub fn format_list(self, items: &[String], omitted_count: usize) -> String {
-        let list = items.join(self.choose("; ", ", "));
-        match omitted_count {
-            0 => list,
-            count => {
-                self.choose(format!("{list}; and {count} more"), format!("{list} 외 {count}건"))
+    /// Puts each of several `items` on its own line, and counts the `omitted_count` that follow.
+    pub fn format_list(self, heading: &str, items: &[String], omitted_count: usize) -> String {
+        let list = format!("{heading}:\n• {}", items.join("\n• "));
+        match (items, omitted_count) {
+            ([item], 0) => format!("{heading}: {item}."),
+            (_, 0) => list,
+            (_, count) => {
+                self.choose(format!("{list}\nand {count} more"), format!("{list}\n외 {count}건"))
             }
         }
     }

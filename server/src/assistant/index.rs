@@ -35,17 +35,15 @@ impl VectorStoreIndex for BuildingIndex<'_> {
         &self,
         request: VectorSearchRequest,
     ) -> Result<Vec<VectorSearchResult<T>>, VectorStoreError> {
-        let passages = self.search(&request).await?;
-        passages
-            .into_iter()
-            .map(|passage| {
-                Ok(VectorSearchResult {
-                    score: passage.score,
-                    id: passage.document.id.to_string(),
-                    document: serde_json::from_value(serde_json::to_value(passage)?)?,
-                })
-            })
-            .collect()
+        let mut results = Vec::new();
+        for passage in self.search(&request).await? {
+            results.push(VectorSearchResult {
+                score: passage.score,
+                id: passage.document.id.to_string(),
+                document: serde_json::from_value(serde_json::to_value(passage)?)?,
+            });
+        }
+        Ok(results)
     }
 
     async fn top_n_ids(
