@@ -41,9 +41,9 @@ export const ko: Translation<typeof en> = {
   placeholder: '건물에 대해 물어보세요',
   ask: '질문하기',
   welcome: {
-    title: '{{building}}, 무엇이 궁금하세요?',
+    title: '{{building}}에 대해 물어보세요',
     message:
-      '공지, 게시글, 입주사, 내 일정에서 답을 찾아 출처와 함께 알려 드려요.',
+      '공지, 게시글, 입주사, 내 일정에서 답을 찾아 출처와 함께 알려 드립니다.',
   },
   suggestionsTitle: '이렇게 물어보세요',
   suggestions: {
@@ -62,9 +62,9 @@ export const ko: Translation<typeof en> = {
     event: '일정: {{title}}',
     vote: '투표: {{title}}',
   },
-  historyError: '이전 질문을 불러오지 못했어요.',
+  historyError: '이전 질문을 불러오지 못했습니다.',
   limit: {
-    title: '오늘 질문을 모두 사용했어요',
-    message: '하루에 {{limit}}개까지 질문할 수 있어요. 내일 다시 물어보세요.',
+    title: '오늘 질문을 모두 사용했습니다',
+    message: '하루에 {{limit}}개까지 질문할 수 있습니다. 내일 다시 물어보세요.',
   },
 };
