@@ -1,5 +1,6 @@
 //! Compares a register file with the stored register, with no I/O.
 
+use std::cmp::Reverse;
 use std::collections::{HashMap, HashSet};
 
 use rust_decimal::Decimal;
@@ -120,6 +121,26 @@ fn list_same_name_ids(owner: &FileOwner, unit: Option<&UnitState>) -> Vec<Uuid> 
     matches.into_iter().map(|stored| stored.owner_id).collect()
 }
 
+/// Orders matches by certainty: unambiguous ones first, and among them the records with an account.
+/// Between namesakes on one unit, the record that holds more of the identity's units comes first.
+fn sort_candidates(candidates: &mut [(Identity, Vec<Uuid>)], linked_owner_ids: &HashSet<Uuid>) {
+    let mut unit_counts: HashMap<(Identity, Uuid), usize> = HashMap::new();
+    for (identity, ids) in candidates.iter() {
+        for id in ids {
+            *unit_counts.entry((identity.clone(), *id)).or_default() += 1;
+        }
+    }
+    let get_unit_count = |identity: &Identity, id: &Uuid| unit_counts[&(identity.clone(), *id)];
+    for (identity, ids) in candidates.iter_mut() {
+        ids.sort_by_key(|id| Reverse(get_unit_count(identity, id)));
+    }
+    candidates.sort_by_cached_key(|(identity, ids)| {
+        let is_ambiguous = ids.len() > 1;
+        let has_account = !is_ambiguous && ids.iter().any(|id| linked_owner_ids.contains(id));
+        (is_ambiguous, !has_account, Reverse(ids.first().map(|id| get_unit_count(identity, id))))
+    });
+}
+
 /// Gives each owner in the file a record. A name alone matches only within one unit. Across units,
 /// only a name with the same reference does, and two records with accounts are never combined.
 struct OwnerMatcher<'a> {
@@ -138,10 +159,7 @@ impl<'a> OwnerMatcher<'a> {
                 })
             })
             .collect();
-        // Unambiguous matches are assigned first, and among them the records that have an account.
-        candidates.sort_by_key(|(_, ids)| {
-            (ids.len() > 1, !ids.iter().any(|id| linked_owner_ids.contains(id)))
-        });
+        sort_candidates(&mut candidates, linked_owner_ids);
 
         let mut ids_by_identity = HashMap::new();
         let mut identities_by_id = HashMap::new();

@@ -46,6 +46,7 @@ export function JoinCodeCard({ building }: { building: Schemas['Building'] }) {
           variant="figure"
           color="primary"
           selectable
+          maxFontSizeMultiplier={1.1}
           className="tracking-widest"
         >
           {building.joinCode}

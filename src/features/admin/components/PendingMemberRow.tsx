@@ -40,7 +40,7 @@ export function PendingMemberRow({
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{name}</Text>
           {requestedCompanyName !== null && (
-            <View className="flex-row items-center gap-2">
+            <View className="flex-row flex-wrap items-center gap-x-2">
               <Text variant="label" className="shrink">
                 {requestedCompanyName}
               </Text>

@@ -75,7 +75,7 @@ function BuildingSummary({ building }: { building: Schemas['Building'] }) {
       <StatTile
         icon={Ruler}
         label={t('hub.votingArea')}
-        value={format.area(building.totalVotingArea)}
+        value={format.area(Math.round(building.totalVotingArea))}
         caption={t('hub.unitCount', { count: building.unitCount })}
       />
     </View>

@@ -205,7 +205,7 @@ export const ko: Translation<typeof en> = {
       '가입할 때 입력하는 코드입니다. 신청은 관리자가 승인해야 완료됩니다.',
     share: '공유',
     invitation: '마당 앱에서 {{building}}에 가입하세요. 가입 코드: {{code}}',
-    rotate: '새 코드',
+    rotate: '재발급',
     rotateTitle: '가입 코드를 바꿀까요?',
     rotateMessage:
       '지금 코드는 더 이상 쓸 수 없습니다. 기존 회원과 대기 중인 신청은 그대로입니다.',

@@ -172,7 +172,7 @@ export const ko: Translation<typeof en> = {
   units: {
     title: '호실',
     search: '호실 또는 소유자 검색',
-    summary: '{{units}} · 의결권 면적 {{area}}',
+    summary: '{{units}} · 총 {{area}}',
     add: '호실 추가',
     label: '{{number}}호',
     labelWithWing: '{{wing}}동 {{number}}호',
@@ -222,7 +222,7 @@ export const ko: Translation<typeof en> = {
     columnsFooter:
       '열 순서는 상관없고 영어 제목도 됩니다. 표 제목, 합계 행, 그 밖의 열은 건너뜁니다.',
     choose: '파일 선택',
-    chooseAnother: '다른 파일 선택',
+    chooseAnother: '파일 변경',
     pickFailed: '파일을 열 수 없습니다.',
     errorTitle: '아직 가져올 수 없는 파일입니다',
     errorMessage:
