@@ -6,6 +6,7 @@ import { Button } from '../../../shared/ui';
 
 interface ReviewButtonsProps {
   approveLabel: string;
+  isDisabled?: boolean;
   /** The decision that is being saved, if any. */
   savingStatus: Schemas['MembershipStatus'] | null | undefined;
   onApprove: () => void;
@@ -14,6 +15,7 @@ interface ReviewButtonsProps {
 
 export function ReviewButtons({
   approveLabel,
+  isDisabled = false,
   savingStatus,
   onApprove,
   onReject,
@@ -26,14 +28,14 @@ export function ReviewButtons({
         className="flex-1"
         label={t('pending.reject')}
         isLoading={savingStatus === 'rejected'}
-        isDisabled={savingStatus === 'approved'}
+        isDisabled={isDisabled || savingStatus === 'approved'}
         onPress={onReject}
       />
       <Button
         className="flex-1"
         label={approveLabel}
         isLoading={savingStatus === 'approved'}
-        isDisabled={savingStatus === 'rejected'}
+        isDisabled={isDisabled || savingStatus === 'rejected'}
         onPress={onApprove}
       />
     </View>

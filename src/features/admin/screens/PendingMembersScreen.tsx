@@ -32,7 +32,7 @@ export function PendingMembersScreen({
     <Screen
       title={t('pending.title')}
       footer={
-        selection.length > 0 && (
+        items.length > 0 && (
           <ReviewFooter
             selection={selection}
             onReviewed={() => setSelectedIds([])}
@@ -141,7 +141,12 @@ function ReviewFooter({ selection, onReviewed }: ReviewFooterProps) {
         />
       )}
       <ReviewButtons
-        approveLabel={t('pending.approveCount', { count })}
+        approveLabel={
+          count > 0
+            ? t('pending.approveCount', { count })
+            : t('pending.approve')
+        }
+        isDisabled={count === 0}
         savingStatus={review.isPending ? review.variables.status : null}
         onApprove={() => saveDecision('approved')}
         onReject={rejectSelection}
