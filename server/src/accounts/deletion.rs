@@ -1,5 +1,7 @@
 //! Account deletion. Foreign keys delete private data and anonymize shared data.
 
+use std::collections::BTreeSet;
+
 use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
 use sqlx::PgConnection;
@@ -41,9 +43,14 @@ pub async fn delete_account(
     .fetch_all(&mut *transaction)
     .await?;
     refuse_last_manager(&mut transaction, user_id).await?;
+    // The lock waits for the user's writes in progress, so that the statements below see them.
+    sqlx::query!("SELECT id FROM users WHERE id = $1 FOR UPDATE", user_id)
+        .fetch_optional(&mut *transaction)
+        .await?;
     if request.delete_content == Some(true) {
         delete_content(&mut transaction, user_id).await?;
     }
+    delete_pushes(&mut transaction, user_id).await?;
     sqlx::query!("DELETE FROM users WHERE id = $1", user_id).execute(&mut *transaction).await?;
 
     realtime::publish(&mut transaction, &Event::SessionsEnded { user_id }).await?;
@@ -83,14 +90,54 @@ async fn refuse_last_manager(connection: &mut PgConnection, user_id: Uuid) -> Ap
     }
 }
 
+/// Erases what deleting each post and comment would: a post takes its comments and images with it.
 async fn delete_content(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "WITH deleted_posts AS (
-             UPDATE posts SET status = 'deleted', body = '', image_ids = '{}', search_vector = '' WHERE author_id = $1
-         ), deleted_comments AS (
-             UPDATE comments SET status = 'deleted', body = '' WHERE author_id = $1
+    let post_building_ids = sqlx::query_scalar!(
+        "UPDATE posts SET status = 'deleted', body = '', image_ids = '{}', search_vector = ''
+         WHERE author_id = $1 AND status <> 'deleted' RETURNING building_id",
+        user_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let comment_building_ids = sqlx::query_scalar!(
+        "WITH released_images AS (
+             UPDATE images SET parent_kind = NULL, parent_id = NULL WHERE uploader_id = $1 AND parent_kind = 'post'
          )
-         UPDATE images SET parent_kind = NULL, parent_id = NULL WHERE uploader_id = $1 AND parent_kind = 'post'",
+         UPDATE comments SET status = 'deleted', body = ''
+         WHERE (author_id = $1 OR post_id = ANY(ARRAY(SELECT id FROM posts WHERE author_id = $1)))
+             AND status <> 'deleted'
+         RETURNING building_id",
+        user_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+
+    // One event per building and resource, because each event makes every client refetch.
+    for (resource, building_ids) in
+        [(Resource::Post, post_building_ids), (Resource::Comment, comment_building_ids)]
+    {
+        for building_id in BTreeSet::from_iter(building_ids) {
+            realtime::publish_change(
+                connection,
+                building_id,
+                resource,
+                building_id,
+                Audience::Members,
+            )
+            .await?;
+        }
+    }
+    Ok(())
+}
+
+/// Pushes have no foreign keys, and the title of a message's push is its sender's name.
+async fn delete_pushes(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH deleted_pushes AS (
+             DELETE FROM pushes USING conversation_participants
+             WHERE type = 'message' AND target_id = conversation_id AND user_id = $1 RETURNING id
+         )
+         DELETE FROM pending_pushes WHERE user_id = $1 OR push_id = ANY(ARRAY(SELECT id FROM deleted_pushes))",
         user_id,
     )
     .execute(connection)

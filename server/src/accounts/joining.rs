@@ -49,6 +49,7 @@ pub async fn resolve_join_code(pool: &PgPool, email: &str, code: &JoinCode) -> A
 }
 
 /// Creates a pending membership. A rejected or removed person applies again with no earlier rights.
+/// A pending person keeps the role, which follows their link to the register.
 pub async fn request_membership(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -58,7 +59,8 @@ pub async fn request_membership(
     let membership_id = sqlx::query_scalar!(
         "INSERT INTO memberships (user_id, building_id, requested_company_name) VALUES ($1, $2, $3)
          ON CONFLICT (user_id, building_id) DO UPDATE
-             SET status = 'pending', role = 'tenant', company_id = NULL, requested_company_name = $3, created_at = now()
+             SET status = 'pending', company_id = NULL, requested_company_name = $3, created_at = now(),
+                 role = CASE memberships.status WHEN 'pending' THEN memberships.role ELSE 'tenant' END
              WHERE memberships.status <> 'approved'
          RETURNING id",
         user_id,

@@ -49,6 +49,8 @@ pub async fn send_reset_code(state: &AppState, user_id: Uuid) -> anyhow::Result<
     let Some(recipient) = mail::find_recipient(state, user_id).await? else {
         return Ok(());
     };
+    // A code that cannot be sent must not replace the one that `create-building` printed.
+    anyhow::ensure!(state.mailer.is_some(), "SMTP_URL is not set");
     let minutes = EMAILED_CODE_LIFETIME_MINUTES;
     let code =
         issue_reset_code(&mut *state.pool.acquire().await?, user_id, TimeDelta::minutes(minutes))

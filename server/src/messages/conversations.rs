@@ -84,7 +84,8 @@ async fn load_conversations(
             peer: ConversationPeer {
                 user_id: row.peer_id,
                 name: row.peer_name,
-                role: row.peer_role,
+                // Only managers see the register, so the roles `owner` and `tenant` are withheld.
+                role: row.peer_role.filter(|role| *role == Role::Manager),
                 company_name: row.peer_company_name,
                 is_member: row.peer_role.is_some(),
             },

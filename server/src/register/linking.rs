@@ -172,6 +172,8 @@ pub async fn merge_owners(
     sqlx::query!(
         "WITH moved_ownerships AS (
              UPDATE ownerships SET owner_id = $1 WHERE owner_id = ANY($2)
+         ), released_sources AS (
+             UPDATE owners SET is_retained = false WHERE id = ANY($2)
          ), draft_exclusions AS (
              DELETE FROM vote_exclusions USING votes
              WHERE owner_id = ANY($2) AND votes.id = vote_id AND status = 'draft'
@@ -224,14 +226,14 @@ async fn refuse_open_vote(connection: &mut PgConnection, owner_ids: &[Uuid]) -> 
 }
 
 /// Call it after the units of `owner_ids` change. Updates the linked members' roles, and deletes the
-/// records that have no unit, no account and no part in a vote.
+/// records that have no unit, no account and no part in a vote, unless `is_retained` is set.
 pub async fn reconcile_owners(
     connection: &mut PgConnection,
     building_id: Uuid,
     owner_ids: &[Uuid],
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM owners WHERE id = ANY($1) AND membership_id IS NULL
+        "DELETE FROM owners WHERE id = ANY($1) AND membership_id IS NULL AND NOT is_retained
              AND NOT EXISTS (SELECT FROM ownerships WHERE owner_id = owners.id)
              AND NOT EXISTS (SELECT FROM electors WHERE owner_id = owners.id)
              AND NOT EXISTS (SELECT FROM vote_exclusions WHERE owner_id = owners.id)",

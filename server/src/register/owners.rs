@@ -156,7 +156,13 @@ pub async fn create_owner(
     Json(request): Json<CreateOwnerRequest>,
 ) -> ApiResult<(StatusCode, Json<Owner>)> {
     let mut transaction = begin_manager_transaction(&state.pool, &manager).await?;
-    let id = insert_owner(&mut transaction, manager.building_id, &request.name).await?;
+    let id = sqlx::query_scalar!(
+        "INSERT INTO owners (building_id, name, is_retained) VALUES ($1, $2, true) RETURNING id",
+        manager.building_id,
+        &*request.name,
+    )
+    .fetch_one(&mut *transaction)
+    .await?;
     AuditEntry::new(AuditAction::OwnerCreated, &request.name)
         .record(&mut transaction, &manager)
         .await?;

@@ -1,4 +1,11 @@
+use chrono::TimeDelta;
+use clap::Parser;
 use futures_util::future::join_all;
+use madang_server::{
+    auth::{issue_reset_code, send_reset_code},
+    config::Config,
+    state::AppState,
+};
 use serde_json::{Value, json};
 
 use crate::support::{PASSWORD, TestApp, TestClient, TestResponse};
@@ -223,4 +230,25 @@ async fn a_reset_request_for_an_unknown_email_succeeds_and_sends_nothing() {
 
     app.wait_for_jobs().await;
     assert!(app.smtp.list_mails("nobody@madang.example").is_empty());
+}
+
+#[tokio::test]
+async fn a_reset_request_without_smtp_keeps_the_issued_code() {
+    let app = TestApp::start().await;
+    let manager = app.create_building().await.manager;
+    let mut connection = app.pool.acquire().await.unwrap();
+    let code =
+        issue_reset_code(&mut connection, manager.user_id, TimeDelta::days(3)).await.unwrap();
+    let storage_directory = tempfile::TempDir::new().unwrap();
+    let config = Config::parse_from([
+        "serve".to_owned(),
+        format!("--database-url={}", app.database.url),
+        format!("--storage-url=file://{}", storage_directory.path().display()),
+    ]);
+    let state_without_smtp = AppState::new(config, app.state.push_sender.clone()).unwrap();
+
+    send_reset_code(&state_without_smtp, manager.user_id).await.unwrap_err();
+
+    let request = json!({ "email": manager.email, "code": code, "password": NEW_PASSWORD });
+    app.anonymous().post("/auth/password-reset/confirm", request).await.expect_success();
 }

@@ -1,5 +1,6 @@
 //! Calls a real server, on real PostgreSQL, as different users.
 
+mod account_deletion;
 mod accounts;
 mod assistant;
 mod auth;

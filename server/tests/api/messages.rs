@@ -312,3 +312,14 @@ async fn a_deleted_accounts_messages_remain_without_a_sender() {
     assert_eq!(conversation["lastMessage"]["body"], "Goodbye");
     assert_eq!(conversation["lastMessage"]["senderId"], Value::Null);
 }
+
+#[tokio::test]
+async fn conversation_does_not_disclose_that_the_peer_owns_a_unit() {
+    let chat = Chat::start().await;
+    let owner = chat.building.add_owner("Owner", 50.0).await;
+
+    let with_owner = start_conversation(&chat.ara, &owner).await.expect_success();
+
+    let with_tenant = chat.get_conversation(&chat.ara).await;
+    assert_eq!(with_owner["peer"]["role"], with_tenant["peer"]["role"]);
+}

@@ -1,3 +1,4 @@
+use madang_server::auth::{MembershipStatus, Role};
 use serde_json::{Value, json};
 
 use crate::support::{TestApp, TestClient, TestResponse};
@@ -232,4 +233,35 @@ async fn record_in_a_vote_outlives_its_last_unit() {
     manager.delete(&format!("B/units/{}", unit_id.as_str().unwrap())).await.expect_success();
 
     assert_eq!(app.count_rows("SELECT count(*) FROM owners").await, 1);
+}
+
+#[tokio::test]
+async fn merge_deletes_a_record_that_was_created_without_a_unit() {
+    let app = TestApp::start().await;
+    let manager = app.create_building().await.manager;
+    let target_id = manager.post("B/owners", json!({ "name": "Kim" })).await.expect_id();
+    let source_id = manager.post("B/owners", json!({ "name": "Kim" })).await.expect_id();
+
+    let request = json!({ "mergedOwnerIds": [source_id] });
+    manager.patch(&format!("B/owners/{target_id}"), request).await.expect_success();
+
+    manager.get(&format!("B/owners/{source_id}")).await.expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn linked_applicant_who_applies_again_is_approved_as_an_owner() {
+    let app = TestApp::start().await;
+    let building = app.create_building().await;
+    let member = building.add_member("Kim", Role::Tenant, MembershipStatus::Pending).await;
+    let owner_ids = create_unit(&building.manager, "101", &["Kim"]).await;
+    link_owners(&building.manager, &member, &owner_ids).await.expect_success();
+
+    member
+        .post("/me/memberships", json!({ "joinCode": building.join_code }))
+        .await
+        .expect_success();
+    let path = format!("B/memberships/{}", member.membership_id);
+    building.manager.patch(&path, json!({ "status": "approved" })).await.expect_success();
+
+    assert_eq!(get_role(&member).await, "owner");
 }

@@ -192,3 +192,19 @@ async fn unit_of_another_building_is_not_found() {
 
     assert_eq!(app.count_rows("SELECT count(*) FROM units").await, 1);
 }
+
+#[tokio::test]
+async fn created_owner_can_receive_a_unit_after_losing_the_last_one() {
+    let app = TestApp::start().await;
+    let manager = app.create_building().await.manager;
+    let owner_id = manager.post("B/owners", json!({ "name": "Kim" })).await.expect_id();
+    let ownerships =
+        [json!({ "ownerId": owner_id, "share": { "numerator": 1, "denominator": 1 } })];
+    let path = create_unit(&manager, "101", 1).await;
+    put_ownerships(&manager, &path, &ownerships).await.expect_success();
+    put_ownerships(&manager, &path, &[]).await.expect_success();
+
+    let unit = put_ownerships(&manager, &path, &ownerships).await.expect_success();
+
+    assert_eq!(unit["ownerships"][0]["ownerName"], "Kim");
+}

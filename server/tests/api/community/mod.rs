@@ -2,7 +2,7 @@
 
 mod comments;
 mod directory;
-mod fixtures;
+pub mod fixtures;
 mod isolation;
 mod listings;
 mod moderation;
