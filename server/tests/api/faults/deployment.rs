@@ -5,8 +5,8 @@ use std::net::SocketAddr;
 use madang_server::database::create_pool;
 use sqlx::PgPool;
 
-use super::{cluster::PostgresCluster, s3::S3Server};
-use crate::support::{ServerProcess, SmtpServer, TestBuilding};
+use super::s3::S3Server;
+use crate::support::{PostgresCluster, ServerProcess, SmtpServer, TestBuilding};
 
 pub struct Deployment {
     pub instances: [ServerProcess; 2],
@@ -20,7 +20,7 @@ pub struct Deployment {
 impl Deployment {
     pub async fn start() -> Self {
         let (cluster, s3, smtp) =
-            (PostgresCluster::start(), S3Server::start().await, SmtpServer::start().await);
+            (PostgresCluster::start(""), S3Server::start().await, SmtpServer::start().await);
         let settings = [
             ("DATABASE_URL", &*cluster.url),
             ("SMTP_URL", &smtp.url),

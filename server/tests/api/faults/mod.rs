@@ -1,6 +1,5 @@
 //! Server processes under failures of what they depend on.
 
-mod cluster;
 mod deployment;
 mod load;
 mod reader;

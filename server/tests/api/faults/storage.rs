@@ -8,11 +8,8 @@ use sqlx::PgPool;
 use tempfile::TempDir;
 use uuid::Uuid;
 
-use super::{
-    cluster::{build_postgres_command, run_command},
-    deployment::Deployment,
-};
-use crate::support::{ServerProcess, TestBuilding, TestClient, TestDatabase};
+use super::deployment::Deployment;
+use crate::support::{build_postgres_command, run_command, ServerProcess, TestBuilding, TestClient, TestDatabase};
 
 async fn publish_notice_with_image(manager: &TestClient) -> Uuid {
     let image_id = manager.upload_image().await;

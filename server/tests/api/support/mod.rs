@@ -1,6 +1,7 @@
 mod app;
 mod building;
 mod client;
+mod cluster;
 mod database;
 mod operations;
 mod process;
@@ -12,6 +13,7 @@ use std::time::Duration;
 pub use app::TestApp;
 pub use building::{PASSWORD, TestBuilding};
 pub use client::{TestClient, TestResponse};
+pub use cluster::{PostgresCluster, build_postgres_command, run_command};
 pub use database::TestDatabase;
 pub use operations::{Operation, list_operations};
 pub use process::{ServerProcess, build_command};

@@ -24,19 +24,21 @@ pub fn run_command(command: &mut Command) {
 
 pub struct PostgresCluster {
     pub url: String,
-    directory: TempDir,
-    port: u16,
+    pub directory: TempDir,
+    options: String,
 }
 
 impl PostgresCluster {
-    pub fn start() -> Self {
+    /// `extra_options` are flags of the `postgres` program.
+    pub fn start(extra_options: &str) -> Self {
         let directory = TempDir::new().unwrap();
         if directory.path().metadata().unwrap().uid() == 0 {
             std::os::unix::fs::chown(&directory, Some(UNPRIVILEGED_USER_ID), None).unwrap();
         }
         let port = std::net::TcpListener::bind("127.0.0.1:0").unwrap().local_addr().unwrap().port();
+        let options = format!("-p {port} -h 127.0.0.1 -c unix_socket_directories= {extra_options}");
         let cluster =
-            Self { url: format!("postgres://madang@127.0.0.1:{port}/postgres"), directory, port };
+            Self { url: format!("postgres://madang@127.0.0.1:{port}/postgres"), directory, options };
         run_command(cluster.build_command("initdb").args([
             "--username=madang",
             "--auth=trust",
@@ -54,13 +56,11 @@ impl PostgresCluster {
     }
 
     pub fn resume(&self) {
-        let options =
-            format!("-p {} -c listen_addresses=127.0.0.1 -c unix_socket_directories=", self.port);
         run_command(self.build_command("pg_ctl").args([
             "start",
             "--log=server.log",
             "--options",
-            &options,
+            &self.options,
         ]));
     }
 
