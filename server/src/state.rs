@@ -18,12 +18,17 @@ use crate::{
     votes::ProgressScheduler,
 };
 
+const DELIVERY_POOL_SIZE: u32 = 4;
+
 #[derive(Clone)]
 pub struct AppState(Arc<Resources>);
 
 pub struct Resources {
     pub config: Config,
     pub pool: PgPool,
+    /// Reserved for delivering events and pushes, which must not queue behind the requests that
+    /// an earlier event caused.
+    pub delivery_pool: PgPool,
     pub storage: Arc<dyn ObjectStore>,
     pub mailer: Option<Mailer>,
     pub assistant_model: Option<AnswerModel>,
@@ -39,6 +44,7 @@ impl AppState {
         config.validate()?;
         Ok(Self(Arc::new(Resources {
             pool: database::create_pool(&config.database_url, config.database_pool_size)?,
+            delivery_pool: database::create_pool(&config.database_url, DELIVERY_POOL_SIZE)?,
             storage: storage::open_store(config.storage_url.as_ref())
                 .context("STORAGE_URL is not usable")?,
             mailer: Mailer::from_config(&config)?,

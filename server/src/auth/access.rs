@@ -9,7 +9,7 @@ use axum::{
 };
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -47,13 +47,13 @@ pub struct Session {
 }
 
 impl Session {
-    pub async fn authenticate(pool: &PgPool, token: &str) -> ApiResult<Self> {
+    pub async fn authenticate(executor: impl PgExecutor<'_>, token: &str) -> ApiResult<Self> {
         sqlx::query_as!(
             Self,
             "SELECT id, user_id FROM sessions WHERE token_hash = $1 AND expires_at > now()",
             hash_secret(token)
         )
-        .fetch_optional(pool)
+        .fetch_optional(executor)
         .await?
         .ok_or_else(build_unauthenticated_error)
     }

@@ -1,6 +1,7 @@
 //! The jobs that deliver a push, and the interface that a vendor adapter implements.
 
 use async_trait::async_trait;
+use serde::{Deserialize, Serialize};
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -10,7 +11,7 @@ use crate::{
     state::AppState,
 };
 
-#[derive(Clone, Debug)]
+#[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct PushDelivery {
     pub push_id: i64,
     pub building_id: Uuid,
@@ -26,10 +27,7 @@ pub trait PushSender: Send + Sync {
 }
 
 /// Returns `None` when no recipient remains.
-pub(super) async fn find_delivery(
-    pool: &PgPool,
-    push_id: i64,
-) -> sqlx::Result<Option<PushDelivery>> {
+async fn find_delivery(pool: &PgPool, push_id: i64) -> sqlx::Result<Option<PushDelivery>> {
     let row = sqlx::query!(
         r#"SELECT building_id, target_id, type AS "push_type: PushType", title, ARRAY(
                SELECT user_id FROM pending_pushes JOIN memberships USING (user_id)
@@ -49,8 +47,8 @@ pub(super) async fn find_delivery(
 }
 
 pub async fn deliver(state: &AppState, push_id: i64) -> anyhow::Result<()> {
-    match find_delivery(&state.pool, push_id).await? {
-        Some(delivery) => state.push_sender.send(&state.pool, &delivery).await,
+    match find_delivery(&state.delivery_pool, push_id).await? {
+        Some(delivery) => state.push_sender.send(&state.delivery_pool, &delivery).await,
         None => Ok(()),
     }
 }

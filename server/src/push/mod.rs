@@ -14,7 +14,7 @@ use uuid::Uuid;
 pub use acknowledgements::{AcknowledgementBuffer, store_acknowledgements};
 pub use delivery::{PushDelivery, PushSender, deliver, mail_unacknowledged};
 pub use routes::{DevicePlatform, build_router};
-pub use socket_sender::{SocketPushSender, emit_pending, emit_sent};
+pub use socket_sender::{SocketPushSender, emit_delivery, emit_pending};
 
 use crate::{
     jobs::{self, Job},
@@ -33,7 +33,7 @@ pub enum PushType {
 }
 
 /// Everything that a push discloses. Payload of the socket event `push:new`.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct PushPayload {
     /// Id of the notice, vote or conversation.
     pub id: Uuid,

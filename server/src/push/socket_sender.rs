@@ -4,9 +4,9 @@ use async_trait::async_trait;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{PushDelivery, PushPayload, PushSender, PushType, delivery::find_delivery};
+use super::{PushDelivery, PushPayload, PushSender, PushType};
 use crate::{
-    realtime::{self, Audience, Event, codec},
+    realtime::{self, Audience, Event, MAX_IDS_PER_EVENT, codec},
     state::AppState,
 };
 
@@ -18,20 +18,17 @@ pub struct SocketPushSender;
 #[async_trait]
 impl PushSender for SocketPushSender {
     async fn send(&self, pool: &PgPool, delivery: &PushDelivery) -> anyhow::Result<()> {
-        Ok(realtime::publish(
-            &mut *pool.acquire().await?,
-            &Event::PushSent { push_id: delivery.push_id },
-        )
-        .await?)
+        let mut connection = pool.acquire().await?;
+        for user_ids in delivery.user_ids.chunks(MAX_IDS_PER_EVENT) {
+            let chunk = PushDelivery {
+                user_ids: user_ids.to_vec(),
+                payload: delivery.payload.clone(),
+                ..*delivery
+            };
+            realtime::publish(&mut connection, &Event::PushSent(chunk)).await?;
+        }
+        Ok(())
     }
-}
-
-/// Emits a push to its recipients' sockets on this instance.
-pub async fn emit_sent(state: &AppState, push_id: i64) -> sqlx::Result<()> {
-    if let Some(delivery) = find_delivery(&state.pool, push_id).await? {
-        emit_delivery(state, delivery);
-    }
-    Ok(())
 }
 
 /// Emits the pushes that `user_ids` have not acknowledged, the newest one for each target.
@@ -64,7 +61,8 @@ pub async fn emit_pending(state: &AppState, user_ids: &[Uuid]) -> sqlx::Result<(
     Ok(())
 }
 
-fn emit_delivery(state: &AppState, delivery: PushDelivery) {
+/// Emits a push to its recipients' sockets on this instance.
+pub fn emit_delivery(state: &AppState, delivery: PushDelivery) {
     let frame = codec::encode_event_with_ack(delivery.push_id, "push:new", &delivery.payload);
     state.hub.send(delivery.building_id, &Audience::Users(delivery.user_ids), &frame);
 }

@@ -1,14 +1,16 @@
-//! Events that a transaction publishes. They carry ids only, because NOTIFY holds 8,000 bytes.
+//! Events that a transaction publishes. They carry no bodies, because NOTIFY holds 8,000 bytes.
 
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::push::PushDelivery;
+
 use crate::messages::ReadUpdate;
 
 pub const CHANNEL: &str = "madang_events";
-const MAX_IDS_PER_EVENT: usize = 100;
+pub const MAX_IDS_PER_EVENT: usize = 100;
 
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -50,7 +52,7 @@ pub enum Event {
     MembershipsChanged { building_id: Uuid, membership_ids: Vec<Uuid> },
     VoteProgressed { vote_id: Uuid },
     SessionsEnded { user_id: Uuid },
-    PushSent { push_id: i64 },
+    PushSent(PushDelivery),
     MessageSent { message_id: Uuid },
     MessagesRead { update: ReadUpdate, peer_id: Option<Uuid> },
 }

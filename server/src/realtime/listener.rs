@@ -95,7 +95,10 @@ async fn deliver_event(state: &AppState, event: Event) -> sqlx::Result<()> {
         }
         Event::VoteProgressed { vote_id } => votes::emit_progress(state, vote_id).await,
         Event::SessionsEnded { user_id } => revalidate_users(state, &[user_id]).await,
-        Event::PushSent { push_id } => push::emit_sent(state, push_id).await,
+        Event::PushSent(delivery) => {
+            push::emit_delivery(state, delivery);
+            Ok(())
+        }
         Event::MessageSent { message_id } => messages::emit_new_message(state, message_id).await,
         Event::MessagesRead { update, peer_id } => {
             messages::emit_read_update(state, &update, peer_id);
@@ -111,7 +114,7 @@ async fn deliver_membership_changes(
 ) -> sqlx::Result<()> {
     let memberships =
         sqlx::query!("SELECT id, user_id FROM memberships WHERE id = ANY($1)", membership_ids)
-            .fetch_all(&state.pool)
+            .fetch_all(&state.delivery_pool)
             .await?;
     let user_ids: Vec<Uuid> = memberships.iter().map(|membership| membership.user_id).collect();
     revalidate_users(state, &user_ids).await?;

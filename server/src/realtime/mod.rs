@@ -10,7 +10,7 @@ mod subscriptions;
 
 pub use connection::upgrade_connection;
 pub use event::{
-    Audience, CHANNEL, Event, Resource, ResourceChange, publish, publish_change,
+    Audience, CHANNEL, Event, MAX_IDS_PER_EVENT, Resource, ResourceChange, publish, publish_change,
     publish_membership_changes,
 };
 pub use hub::Hub;

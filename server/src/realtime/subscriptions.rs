@@ -3,6 +3,7 @@
 use std::collections::HashSet;
 
 use axum::extract::ws::Utf8Bytes;
+use sqlx::PgExecutor;
 use tokio::sync::mpsc;
 use uuid::Uuid;
 
@@ -19,9 +20,11 @@ pub(super) async fn subscribe(
     socket_id: Uuid,
     token: &str,
 ) -> ApiResult<(Session, mpsc::Receiver<Utf8Bytes>)> {
+    // The connection comes first, so that waiting for one never holds up a revalidation.
+    let mut connection = state.pool.acquire().await?;
     let _guard = state.hub.revalidation_lock.read().await;
-    let session = Session::authenticate(&state.pool, token).await?;
-    let roles = load_roles(state, &[session.user_id]).await?;
+    let session = Session::authenticate(&mut *connection, token).await?;
+    let roles = load_roles(&mut *connection, &[session.user_id]).await?;
     Ok((session, state.hub.add_socket(socket_id, session, &roles)))
 }
 
@@ -31,22 +34,25 @@ pub(super) async fn revalidate_users(state: &AppState, user_ids: &[Uuid]) -> sql
         "SELECT id FROM sessions WHERE user_id = ANY($1) AND expires_at > now()",
         user_ids
     )
-    .fetch_all(&state.pool)
+    .fetch_all(&state.delivery_pool)
     .await?
     .into_iter()
     .collect();
-    let roles = load_roles(state, user_ids).await?;
+    let roles = load_roles(&state.delivery_pool, user_ids).await?;
     state.hub.replace_access(user_ids, |session_id| session_ids.contains(&session_id), &roles);
     Ok(())
 }
 
-async fn load_roles(state: &AppState, user_ids: &[Uuid]) -> sqlx::Result<Vec<BuildingRole>> {
+async fn load_roles(
+    executor: impl PgExecutor<'_>,
+    user_ids: &[Uuid],
+) -> sqlx::Result<Vec<BuildingRole>> {
     sqlx::query_as!(
         BuildingRole,
         r#"SELECT user_id, building_id, role AS "role: Role" FROM memberships
            WHERE user_id = ANY($1) AND status = 'approved'"#,
         user_ids,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(executor)
     .await
 }

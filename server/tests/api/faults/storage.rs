@@ -9,7 +9,9 @@ use tempfile::TempDir;
 use uuid::Uuid;
 
 use super::deployment::Deployment;
-use crate::support::{build_postgres_command, run_command, ServerProcess, TestBuilding, TestClient, TestDatabase};
+use crate::support::{
+    ServerProcess, TestBuilding, TestClient, TestDatabase, build_postgres_command, run_command,
+};
 
 async fn publish_notice_with_image(manager: &TestClient) -> Uuid {
     let image_id = manager.upload_image().await;

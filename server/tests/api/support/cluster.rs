@@ -37,8 +37,11 @@ impl PostgresCluster {
         }
         let port = std::net::TcpListener::bind("127.0.0.1:0").unwrap().local_addr().unwrap().port();
         let options = format!("-p {port} -h 127.0.0.1 -c unix_socket_directories= {extra_options}");
-        let cluster =
-            Self { url: format!("postgres://madang@127.0.0.1:{port}/postgres"), directory, options };
+        let cluster = Self {
+            url: format!("postgres://madang@127.0.0.1:{port}/postgres"),
+            directory,
+            options,
+        };
         run_command(cluster.build_command("initdb").args([
             "--username=madang",
             "--auth=trust",
