@@ -17,5 +17,6 @@ CREATE TABLE calendar_events (
     CHECK (num_nonnulls(start_at, end_at) + num_nonnulls(start_date, end_date) = 2),
     CHECK (coalesce(end_at >= start_at, end_date >= start_date, false))
 );
-CREATE INDEX ON calendar_events (building_id, owner_id);
+CREATE INDEX ON calendar_events
+    (owner_id, building_id, coalesce(end_date, (end_at AT TIME ZONE 'UTC')::date));
 CREATE INDEX ON calendar_events USING gin (search_vector);

@@ -3,7 +3,7 @@
 use axum::extract::State;
 use chrono::{NaiveDate, Utc};
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -40,15 +40,15 @@ struct Home {
 /// Get the contents of the Home screen.
 #[utoipa::path(get, path = "/buildings/{buildingId}/home", tag = "home", responses((status = OK, body = Home)))]
 async fn get_home(State(state): State<AppState>, member: Member) -> ApiResult<Json<Home>> {
-    let pool = &state.pool;
+    let connection = &mut *state.pool.acquire().await?;
     let date = Utc::now().with_timezone(&member.time_zone).date_naive();
 
-    let urgent_notice = notices::find_active_urgent(pool, &member).await?;
-    let pinned_notices = notices::list_pinned(pool, &member).await?;
-    let open_votes = votes::list_open(&mut *pool.acquire().await?, &member).await?;
-    let mut today_events = calendar::list_items(pool, &member, date..=date).await?;
+    let urgent_notice = notices::find_active_urgent(connection, &member).await?;
+    let pinned_notices = notices::list_pinned(connection, &member).await?;
+    let open_votes = votes::list_open(connection, &member).await?;
+    let mut today_events = calendar::list_items(&mut *connection, &member, date..=date).await?;
     today_events.retain(|item| item.kind != CalendarItemKind::NoticePublished);
-    let pending_member_count = count_pending_members(pool, &member).await?;
+    let pending_member_count = count_pending_members(connection, &member).await?;
 
     Ok(Json(Home {
         date,
@@ -60,7 +60,7 @@ async fn get_home(State(state): State<AppState>, member: Member) -> ApiResult<Js
     }))
 }
 
-async fn count_pending_members(pool: &PgPool, member: &Member) -> sqlx::Result<Option<i64>> {
+async fn count_pending_members(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Option<i64>> {
     if !member.is_manager() {
         return Ok(None);
     }
@@ -68,6 +68,6 @@ async fn count_pending_members(pool: &PgPool, member: &Member) -> sqlx::Result<O
         "SELECT count(*) FROM memberships WHERE building_id = $1 AND status = 'pending'",
         member.building_id
     )
-    .fetch_one(pool)
+    .fetch_one(connection)
     .await
 }

@@ -8,6 +8,8 @@ WITH bounds AS NOT MATERIALIZED (
            start_at, end_at, start_date, end_date
     FROM calendar_events, bounds
     WHERE building_id = $1 AND (owner_id IS NULL OR owner_id = $2) AND NOT is_deleted
+      -- Lets the index skip past events. The two days cover every time zone.
+      AND coalesce(end_date, (end_at AT TIME ZONE 'UTC')::date) >= $3::date - 2
       AND (start_date <= $4 AND end_date >= $3
            OR start_at < range_end AND (end_at > range_start OR start_at = range_start))
     UNION ALL

@@ -195,7 +195,7 @@ async fn find_message(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<(Message, 
 
 /// Emits `message:new` to both participants' sockets on this instance.
 pub async fn emit_new_message(state: &AppState, message_id: Uuid) -> sqlx::Result<()> {
-    if let Some((message, user_ids)) = find_message(&state.pool, message_id).await? {
+    if let Some((message, user_ids)) = find_message(&state.delivery_pool, message_id).await? {
         let frame = codec::encode_event("message:new", &message);
         state.hub.send(message.building_id, &Audience::Users(user_ids), &frame);
     }

@@ -3,7 +3,7 @@
 use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -149,7 +149,7 @@ impl ListQuery<'_> {
     }
 }
 
-pub async fn list_pinned(pool: &PgPool, member: &Member) -> sqlx::Result<Vec<Notice>> {
+pub async fn list_pinned(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Vec<Notice>> {
     sqlx::query_file_as!(
         Notice,
         "src/notices/pinned.sql",
@@ -157,13 +157,13 @@ pub async fn list_pinned(pool: &PgPool, member: &Member) -> sqlx::Result<Vec<Not
         member.membership_id,
         get_unread_cutoff(),
     )
-    .fetch_all(pool)
+    .fetch_all(connection)
     .await
 }
 
 /// Returns the newest urgent notice that still applies: until its event ends, for a day after an
 /// event without an end starts, and otherwise for three days after it was announced.
-pub async fn find_active_urgent(pool: &PgPool, member: &Member) -> sqlx::Result<Option<Notice>> {
+pub async fn find_active_urgent(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Option<Notice>> {
     sqlx::query_file_as!(
         Notice,
         "src/notices/active_urgent.sql",
@@ -171,6 +171,6 @@ pub async fn find_active_urgent(pool: &PgPool, member: &Member) -> sqlx::Result<
         member.membership_id,
         get_unread_cutoff(),
     )
-    .fetch_optional(pool)
+    .fetch_optional(connection)
     .await
 }

@@ -61,7 +61,7 @@ async fn publish_progress(state: &AppState, vote_id: Uuid) -> sqlx::Result<()> {
 
 /// Sends the current figures of an open vote to this instance's sockets.
 pub async fn emit_progress(state: &AppState, vote_id: Uuid) -> sqlx::Result<()> {
-    let mut connection = state.pool.acquire().await?;
+    let mut connection = state.delivery_pool.acquire().await?;
     let vote = sqlx::query!(
         "SELECT building_id, show_live_tally FROM votes WHERE id = $1 AND status = 'open'",
         vote_id
