@@ -60,7 +60,10 @@ async fn get_home(State(state): State<AppState>, member: Member) -> ApiResult<Js
     }))
 }
 
-async fn count_pending_members(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Option<i64>> {
+async fn count_pending_members(
+    connection: &mut PgConnection,
+    member: &Member,
+) -> sqlx::Result<Option<i64>> {
     if !member.is_manager() {
         return Ok(None);
     }

@@ -149,7 +149,10 @@ impl ListQuery<'_> {
     }
 }
 
-pub async fn list_pinned(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Vec<Notice>> {
+pub async fn list_pinned(
+    connection: &mut PgConnection,
+    member: &Member,
+) -> sqlx::Result<Vec<Notice>> {
     sqlx::query_file_as!(
         Notice,
         "src/notices/pinned.sql",
@@ -163,7 +166,10 @@ pub async fn list_pinned(connection: &mut PgConnection, member: &Member) -> sqlx
 
 /// Returns the newest urgent notice that still applies: until its event ends, for a day after an
 /// event without an end starts, and otherwise for three days after it was announced.
-pub async fn find_active_urgent(connection: &mut PgConnection, member: &Member) -> sqlx::Result<Option<Notice>> {
+pub async fn find_active_urgent(
+    connection: &mut PgConnection,
+    member: &Member,
+) -> sqlx::Result<Option<Notice>> {
     sqlx::query_file_as!(
         Notice,
         "src/notices/active_urgent.sql",
