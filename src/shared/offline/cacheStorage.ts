@@ -8,6 +8,9 @@ const MAX_ENTRY_COUNT = 150;
 /** Android cannot read back an AsyncStorage entry of more than about 2 MB, and a character takes up to 3 bytes. */
 const MAX_ENTRY_LENGTH = 600_000;
 
+/** The `updatedAt` of a draft, which is not a sync and so must not count toward the last sync time. */
+export const DRAFT_UPDATED_AT = 0;
+
 export type CacheEntry = {
   queryKey: QueryKey;
   data: unknown;
@@ -20,6 +23,10 @@ const recordSchema = z.object({
   data: z.unknown(),
   updatedAt: z.number(),
 });
+
+function isUnsentDraft({ data, updatedAt }: CacheEntry): boolean {
+  return updatedAt === DRAFT_UPDATED_AT && data !== '';
+}
 
 export type CacheStorage = ReturnType<typeof createCacheStorage>;
 
@@ -56,13 +63,15 @@ export function createCacheStorage(
   }
 
   return {
-    /** Returns the most recent entries, and removes the unreadable and the older ones. */
+    /** Returns the most recent entries and all drafts, and removes the unreadable and the older ones. */
     async readEntries(): Promise<CacheEntry[]> {
       const keys = await listKeys(keyPrefix);
       const entries = (await Promise.all(keys.map(readEntry)))
         .filter(entry => entry !== undefined)
         .sort((left, right) => right.updatedAt - left.updatedAt)
-        .slice(0, MAX_ENTRY_COUNT);
+        .filter(
+          (entry, index) => index < MAX_ENTRY_COUNT || isUnsentDraft(entry),
+        );
       const keptKeys = new Set(entries.map(entry => getKey(entry.queryKey)));
       await removeKeys(keys.filter(key => !keptKeys.has(key)));
       return entries;

@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { DRAFT_UPDATED_AT } from './cacheStorage';
 
 /**
  * Keeps a composer's unsent text under `queryKey`, so that it is stored and dropped with the cache.
@@ -9,8 +10,7 @@ export function useDraft(queryKey: QueryKey) {
   return {
     initialText: queryClient.getQueryData<string>(queryKey),
     onChangeText(text: string) {
-      // A draft is not a sync, so it must not count toward the last sync time.
-      queryClient.setQueryData(queryKey, text, { updatedAt: 0 });
+      queryClient.setQueryData(queryKey, text, { updatedAt: DRAFT_UPDATED_AT });
     },
   };
 }

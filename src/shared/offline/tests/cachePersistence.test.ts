@@ -1,7 +1,7 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { createMemoryStorage } from '../../../../dev/fakes/memoryStorage';
 import { persistCache, restoreCache } from '../cachePersistence';
-import { createCacheStorage } from '../cacheStorage';
+import { createCacheStorage, DRAFT_UPDATED_AT } from '../cacheStorage';
 
 function createQueryClient() {
   return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -64,4 +64,28 @@ it("removes a previous account's entries", async () => {
   ]);
 
   expect(await storage.getAllKeys()).toEqual([]);
+});
+
+it('keeps a draft when the cache has more entries than its limit', async () => {
+  const cacheStorage = createCacheStorage(
+    createMemoryStorage(),
+    'user-a',
+    '1.0',
+  );
+  await cacheStorage.saveEntry({
+    queryKey: ['conversation', 'building', 'draft'],
+    data: 'See you at',
+    updatedAt: DRAFT_UPDATED_AT,
+  });
+  for (let index = 1; index <= 200; index += 1) {
+    await cacheStorage.saveEntry({
+      queryKey: ['post', 'building', index],
+      data: [],
+      updatedAt: index,
+    });
+  }
+
+  const entries = await cacheStorage.readEntries();
+
+  expect(entries.map(entry => entry.data)).toContain('See you at');
 });
