@@ -4,7 +4,6 @@ import type { FileStore } from '../../src/shared/services';
 export const fakeFileStore: FileStore = {
   persistFile: async uri => uri,
   deleteFile: async () => undefined,
-  deletePersistedFiles: async () => undefined,
   async appendToForm(form, fieldName, file) {
     const response = await fetch(file.uri);
     // React Native's FormData type omits the standard file name parameter.

@@ -38,8 +38,6 @@ export const nativeFileStore: FileStore = {
 
   deleteFile: uri => deletePath(convertToPath(uri)),
 
-  deletePersistedFiles: () => deletePath(DIRECTORY_PATH),
-
   async appendToForm(form, fieldName, { uri, name, mimeType }) {
     // React Native's FormData streams a part that has a `uri` from disk.
     const nativeForm: { append(fieldName: string, part: unknown): void } = form;

@@ -88,7 +88,6 @@ export interface FileStore {
   persistFile(uri: string): Promise<string>;
   /** Does nothing if the file does not exist. */
   deleteFile(uri: string): Promise<void>;
-  deletePersistedFiles(): Promise<void>;
   /** Adds `file` to a multipart body under `fieldName`. */
   appendToForm(
     form: FormData,
