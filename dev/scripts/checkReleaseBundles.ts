@@ -6,6 +6,9 @@ import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from '../harness/paths';
 import { runScript } from './runScript';
 
 const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'release');
+const MAX_BYTECODE_BYTES = 6_000_000;
+/** The Gradle plugin's defaults. The iOS build uses them too, because ios/.xcode.env sets SOURCEMAP_FILE. */
+const HERMESC_RELEASE_FLAGS = ['-O', '-output-source-map'];
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|e2e)\/|^src\/.*\/tests\/|node_modules\/(react-native-web|react-dom)\//;
 const HERMESC_PATH = path.join(
@@ -62,13 +65,26 @@ function checkBundle(platform: string): void {
 
   execFileSync(
     HERMESC_PATH,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [
+      ...HERMESC_RELEASE_FLAGS,
+      '-w',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     { stdio: 'inherit' },
   );
-  const megabytes = (fs.statSync(bytecodePath).size / 1_000_000).toFixed(1);
+  const bytecodeBytes = fs.statSync(bytecodePath).size;
+  const megabytes = (bytecodeBytes / 1_000_000).toFixed(2);
   console.log(
     `${platform}: ${sourcePaths.length} modules, ${megabytes} MB of Hermes bytecode`,
   );
+  if (bytecodeBytes >= MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `The ${platform} bytecode has ${bytecodeBytes} bytes, but must have fewer than ${MAX_BYTECODE_BYTES}`,
+    );
+  }
 }
 
 runScript(async () => {
