@@ -9,6 +9,8 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Schemas } from '../../shared/api';
 import type { Queued } from '../../shared/writeQueue';
 
+const DAYS_PER_WEEK = 7;
+
 export type CalendarItem = Queued<Schemas['CalendarItem']>;
 export type CalendarSource = CalendarItem['source'];
 
@@ -42,6 +44,14 @@ export function listGridDates(month: string): string[] {
     start: startOfWeek(firstDay),
     end: endOfWeek(endOfMonth(firstDay)),
   }).map(formatDate);
+}
+
+/** Returns the dates of `listGridDates`, one array for each week. */
+export function listGridWeeks(month: string): string[][] {
+  const dates = listGridDates(month);
+  return Array.from({ length: dates.length / DAYS_PER_WEEK }, (_, weekIndex) =>
+    dates.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK),
+  );
 }
 
 /** Orders a day as an agenda: all-day events, timed items by start, then the notices posted that day. */

@@ -1,6 +1,6 @@
-import { createContext, useContext } from 'react';
+import { getDate } from 'date-fns/getDate';
+import { parseISO } from 'date-fns/parseISO';
 import { Pressable, View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import { useFormat } from '../../../shared/format';
 import { useTranslation } from '../../../shared/i18n';
@@ -20,18 +20,9 @@ export interface GridState {
   onSelectDate: (date: string) => void;
 }
 
-/** The calendar library renders the cells and passes them only their date. */
-export const GridStateContext = createContext<GridState | null>(null);
-
-export function DayCell({ date: dateData }: { date?: DateData }) {
+export function DayCell({ date, grid }: { date: string; grid: GridState }) {
   const { t } = useTranslation('calendar');
   const format = useFormat();
-  const grid = useContext(GridStateContext);
-  if (!grid || !dateData) {
-    return null;
-  }
-
-  const date = dateData.dateString;
   const dayItems = selectItemsOnDate(grid.items, date);
   const sources = CALENDAR_SOURCES.filter(source =>
     dayItems.some(item => item.source === source),
@@ -64,7 +55,7 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => grid.onSelectDate(date)}
-      className="h-12 w-full items-center gap-px pt-1 active:opacity-60"
+      className="h-12 flex-1 items-center gap-px pt-1 active:opacity-60"
     >
       <View
         className={cn(
@@ -79,7 +70,7 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
           color={getTextColor()}
           maxFontSizeMultiplier={1.4}
         >
-          {dateData.day}
+          {getDate(parseISO(date))}
         </Text>
       </View>
       <View className="flex-row gap-0.5">

@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { useFormat } from '../../../shared/format';
@@ -11,14 +10,14 @@ import {
   CALENDAR_SOURCES,
   getMonth,
   listGridDates,
+  listGridWeeks,
   shiftMonth,
   SOURCE_COLOR_CLASSES,
 } from '../calendarItems';
-import { DayCell, GridStateContext, type GridState } from './DayCell';
+import { DayCell, type GridState } from './DayCell';
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const SWIPE_COMPLETION_DISTANCE = 48;
-const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const SAMPLE_WEEK = listGridDates('2000-01').slice(0, 7);
 
 export function MonthGrid(gridState: GridState) {
@@ -32,7 +31,7 @@ export function MonthGrid(gridState: GridState) {
     onSelectDate(targetMonth === getMonth(today) ? today : `${targetMonth}-01`);
   }
 
-  // The library's own swipe also claims vertical drags, which would stop the screen from scrolling.
+  // A vertical drag fails the swipe, so that the screen still scrolls.
   const swipeGesture = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
@@ -68,16 +67,15 @@ export function MonthGrid(gridState: GridState) {
         />
       </View>
       <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false}>
-          <GridStateContext.Provider value={gridState}>
-            <Calendar
-              key={month}
-              current={`${month}-01`}
-              customHeader={WeekdayRow}
-              dayComponent={DayCell}
-              theme={GRID_THEME}
-            />
-          </GridStateContext.Provider>
+        <View collapsable={false} className="px-1">
+          <WeekdayRow />
+          {listGridWeeks(month).map(week => (
+            <View key={week[0]} className="flex-row">
+              {week.map(date => (
+                <DayCell key={date} date={date} grid={gridState} />
+              ))}
+            </View>
+          ))}
         </View>
       </GestureDetector>
       <Legend />
