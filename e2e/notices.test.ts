@@ -86,9 +86,8 @@ defineFeature(loadFeatureFile('notices'), scenario => {
     );
     and('the list order is unchanged', async () => {
       const phone = await openNotices(building.manager);
-      await phone.waitForText('Rule 4');
-      // A role excludes Home's copies of the pinned notices, which are on a hidden tab.
-      const titles = phone.getByRole('button', /^Rule/).getByText(/^Rule \d$/);
+      const titles = phone.getByText(/^Rule \d$/);
+      await titles.nth(3).waitFor();
       expect(await titles.allTextContents()).toEqual([
         'Rule 3',
         'Rule 2',

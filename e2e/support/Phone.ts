@@ -148,9 +148,12 @@ export class Phone {
     await this.updateDevice({ isOnline });
   }
 
-  /** Matches visible text only, because the screens under the current one stay mounted. */
+  /** Matches the current screen only. Covered screens stay mounted, and an inactive tab is only `aria-hidden`. */
   getByText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
   }
 
   getByRole(
