@@ -22,10 +22,12 @@ export function buildMembership(
   const building = overrides.building ?? BUILDING;
   return {
     id: randomUUID(),
+    userId: randomUUID(),
     buildingId: building.id,
     role: 'tenant',
     status: 'approved',
     companyId: null,
+    createdAt: new Date().toISOString(),
     building,
     ...overrides,
   };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../../src/shared/api/types';
+import { BUILDING } from '../AccountStore';
 import type { ServerContext } from '../context';
 import { findById, toPage } from '../responses';
 
@@ -12,6 +13,7 @@ export function buildNotice(overrides: Partial<Notice> = {}): Notice {
   const now = new Date().toISOString();
   return {
     id: randomUUID(),
+    buildingId: BUILDING.id,
     authorId: null,
     title: 'Lobby repainting',
     body: 'Use the east entrance.',

@@ -2,7 +2,7 @@
 
 use anyhow::Context;
 use axum::extract::State;
-use chrono::{Offset, Utc};
+use chrono::{DateTime, Offset, Utc};
 use chrono_tz::Tz;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
@@ -43,11 +43,13 @@ pub struct Account {
 #[serde(rename_all = "camelCase")]
 struct AccountMembership {
     id: Uuid,
+    user_id: Uuid,
     building_id: Uuid,
     role: Role,
     status: MembershipStatus,
     #[schema(required)]
     company_id: Option<Uuid>,
+    created_at: DateTime<Utc>,
     building: AccountBuilding,
 }
 
@@ -83,7 +85,7 @@ pub(super) async fn load_account(
     let user = load_user(connection, user_id).await?;
     let rows = sqlx::query!(
         r#"SELECT memberships.id, building_id, role AS "role: Role", status AS "status: MembershipStatus",
-               company_id, name, time_zone, office_phone, office_email, office_hours
+               company_id, memberships.created_at, name, time_zone, office_phone, office_email, office_hours
            FROM memberships JOIN buildings ON buildings.id = building_id
            WHERE user_id = $1
            ORDER BY memberships.created_at"#,
@@ -98,10 +100,12 @@ pub(super) async fn load_account(
             row.time_zone.parse().context("buildings.time_zone is not an IANA zone")?;
         memberships.push(AccountMembership {
             id: row.id,
+            user_id,
             building_id: row.building_id,
             role: row.role,
             status: row.status,
             company_id: row.company_id,
+            created_at: row.created_at,
             building: AccountBuilding {
                 id: row.building_id,
                 name: row.name,

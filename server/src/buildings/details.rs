@@ -104,22 +104,19 @@ pub async fn update_building(
 ) -> ApiResult<Json<Building>> {
     let building_id = manager.building_id;
     let mut transaction = begin_manager_transaction(&state.pool, &manager).await?;
-    sqlx::query!(
+    let name = sqlx::query_scalar!(
         "UPDATE buildings SET name = coalesce($2, name), office_phone = coalesce($3, office_phone),
              office_email = coalesce($4, office_email), office_hours = coalesce($5, office_hours)
-         WHERE id = $1",
+         WHERE id = $1 RETURNING name",
         building_id,
         request.name.as_deref(),
         request.office_phone.as_deref(),
         request.office_email.as_deref(),
         request.office_hours.as_deref(),
     )
-    .execute(&mut *transaction)
+    .fetch_one(&mut *transaction)
     .await?;
-    let building = load_building(&mut transaction, building_id).await?;
-    AuditEntry::new(AuditAction::BuildingUpdated, &building.name)
-        .record(&mut transaction, &manager)
-        .await?;
+    AuditEntry::new(AuditAction::BuildingUpdated, &name).record(&mut transaction, &manager).await?;
     realtime::publish_change(
         &mut transaction,
         building_id,
@@ -129,7 +126,7 @@ pub async fn update_building(
     )
     .await?;
     transaction.commit().await?;
-    Ok(Json(building))
+    Ok(Json(load_building(&mut *state.pool.acquire().await?, building_id).await?))
 }
 
 /// Replaces the join code. Existing memberships and pending requests are unaffected.
@@ -147,7 +144,6 @@ pub async fn rotate_join_code(
     )
     .execute(&mut *transaction)
     .await?;
-    let building = load_building(&mut transaction, building_id).await?;
     AuditEntry::new(AuditAction::JoinCodeRotated, "").record(&mut transaction, &manager).await?;
     realtime::publish_change(
         &mut transaction,
@@ -158,5 +154,5 @@ pub async fn rotate_join_code(
     )
     .await?;
     transaction.commit().await?;
-    Ok(Json(building))
+    Ok(Json(load_building(&mut *state.pool.acquire().await?, building_id).await?))
 }

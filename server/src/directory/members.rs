@@ -56,9 +56,10 @@ pub async fn list_directory_members(
            JOIN users ON users.id = user_id
            LEFT JOIN companies ON companies.id = company_id
            WHERE memberships.building_id = $1 AND status = 'approved'
-               AND strpos(lower(concat_ws(' ', users.name, companies.name)), lower($2)) > 0
-               AND (lower(users.name), user_id) > (lower($3), $4)
-           ORDER BY lower(users.name), user_id
+               AND ($2 = '' OR strpos(sort_name, lower($2)) > 0 OR company_id IN (
+                   SELECT id FROM companies WHERE building_id = $1 AND strpos(lower(name), lower($2)) > 0))
+               AND (sort_name, user_id) > (lower($3), $4)
+           ORDER BY sort_name, user_id
            LIMIT $5"#,
         member.building_id,
         search,
@@ -71,10 +72,9 @@ pub async fn list_directory_members(
     let total_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!"
            FROM memberships
-           JOIN users ON users.id = user_id
-           LEFT JOIN companies ON companies.id = company_id
-           WHERE memberships.building_id = $1 AND status = 'approved'
-               AND strpos(lower(concat_ws(' ', users.name, companies.name)), lower($2)) > 0"#,
+           WHERE building_id = $1 AND status = 'approved'
+               AND ($2 = '' OR strpos(sort_name, lower($2)) > 0 OR company_id IN (
+                   SELECT id FROM companies WHERE building_id = $1 AND strpos(lower(name), lower($2)) > 0))"#,
         member.building_id,
         search,
     )

@@ -93,10 +93,11 @@ pub async fn list_memberships(
     let ids = sqlx::query_scalar!(
         "SELECT id FROM memberships
          WHERE building_id = $1 AND (created_at, id) < (coalesce($2, 'infinity'::timestamptz), $3)
-             AND status = coalesce($4, status) AND role = coalesce($5, role)
+             AND ($4::membership_status IS NULL OR status = $4) AND ($5::membership_role IS NULL OR role = $5)
              AND ($6 = ''
                  OR strpos(lower(requested_company_name), $6) > 0
-                 OR EXISTS (SELECT FROM users WHERE id = user_id AND strpos(lower(name || ' ' || email), $6) > 0)
+                 OR strpos(sort_name, $6) > 0
+                 OR user_id IN (SELECT id FROM users WHERE strpos(email, $6) > 0)
                  OR company_id IN (SELECT id FROM companies WHERE building_id = $1 AND strpos(lower(name), $6) > 0))
          ORDER BY created_at DESC, id DESC LIMIT $7",
         manager.building_id,

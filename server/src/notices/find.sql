@@ -1,6 +1,7 @@
 -- $1 building, $2 membership, $3 unread cutoff, $4 notice, $5 whether the member is a manager
 SELECT
     id AS "id!",
+    building_id AS "building_id!",
     author_id,
     title AS "title!",
     body AS "body!",

@@ -1,6 +1,7 @@
 -- $1 building, $2 membership, $3 unread cutoff, $4 type, $5 to $7 sort key of the cursor, $8 limit
 SELECT
     id AS "id!",
+    building_id AS "building_id!",
     author_id,
     title AS "title!",
     left(body, 300) AS "body!",

@@ -38,6 +38,7 @@ pub enum NoticeStatus {
 #[serde(rename_all = "camelCase")]
 pub struct Notice {
     pub id: Uuid,
+    pub building_id: Uuid,
     #[schema(required)]
     pub author_id: Option<Uuid>,
     pub title: String,

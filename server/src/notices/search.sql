@@ -1,6 +1,7 @@
 -- $1 to $8 as in list.sql, $9 status, $10 search query
 SELECT
     id AS "id!",
+    building_id AS "building_id!",
     author_id,
     title AS "title!",
     left(body, 300) AS "body!",

@@ -35,11 +35,22 @@ pub async fn open_vote(
     .await?
     .ok_or_else(|| ApiError::invalid("deadline_passed", "Choose a time in the future.", "현재 이후의 시각을 선택해 주세요.").on_field("deadline"))?;
     let exclusions = sqlx::query!(
-        "SELECT owner_id, name, reason FROM vote_exclusions JOIN owners ON owners.id = owner_id WHERE vote_id = $1",
+        r#"SELECT owner_id, name, reason, EXISTS (SELECT FROM ownerships WHERE owner_id = owners.id) AS "has_unit!"
+           FROM vote_exclusions JOIN owners ON owners.id = owner_id WHERE vote_id = $1"#,
         vote_id,
     )
     .fetch_all(&mut *connection)
     .await?;
+
+    // After a sale or an import, the interested person can hold the area under another record.
+    if let Some(exclusion) = exclusions.iter().find(|exclusion| !exclusion.has_unit) {
+        let name = &exclusion.name;
+        return Err(ApiError::conflict(
+            "excluded_owner_has_no_unit",
+            format!("{name} no longer holds a unit under this record. Check the excluded owners."),
+            format!("{name} 님의 명부 기록에 호실이 없습니다. 제외할 소유자를 다시 확인해 주세요."),
+        ));
+    }
 
     let excluded_owner_ids = exclusions.iter().map(|exclusion| exclusion.owner_id).collect();
     let electors =

@@ -176,3 +176,14 @@ async fn use_extends_a_session_up_to_its_maximum_lifetime() {
     let query = "SELECT count(*) FROM sessions WHERE expires_at = created_at + interval '180 days'";
     assert_eq!(app.count_rows(query).await, 1);
 }
+
+#[tokio::test]
+async fn a_renamed_member_is_found_under_the_new_name() {
+    let app = TestApp::start().await;
+    let tenant = app.create_building().await.add_tenant("Tenant").await;
+
+    tenant.patch("/me", json!({ "name": "Sora Lee" })).await.expect_success();
+
+    let members = tenant.get("B/members?search=sora").await.expect_success();
+    assert_eq!(members["items"][0]["name"], "Sora Lee");
+}

@@ -153,3 +153,17 @@ async fn voter_list_continues_at_its_cursor() {
 
     assert_eq!(collect_field(&second, "name"), json!(["Baek"]));
 }
+
+#[tokio::test]
+async fn exclusion_of_a_record_without_units_stops_the_opening() {
+    let fixture = Fixture::start().await;
+    let owner_id = fixture.manager.post("B/owners", json!({ "name": "Seller" })).await.expect_id();
+    let exclusions = json!([{ "ownerId": owner_id, "reason": "Bidder" }]);
+    let request = super::build_request(
+        json!({ "kind": "resolution", "rule": "ordinary", "exclusions": exclusions }),
+    );
+
+    fixture.manager.post("B/votes", request).await.expect_error(409, "excluded_owner_has_no_unit");
+
+    assert_eq!(fixture.manager.get("B/votes").await.body["items"], json!([]));
+}
