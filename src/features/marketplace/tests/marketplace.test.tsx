@@ -47,6 +47,12 @@ test('a published listing appears in the marketplace', async () => {
   await fillField('Title', 'Robot repair');
   await pressButton(/^Category/);
   await pressButton('Manufacturing');
+  // The field takes the choice only once the sheet has closed.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Category/ })).toHaveTextContent(
+      /Manufacturing/,
+    ),
+  );
   await fillField('Description', 'On site within a day.');
   await pressButton('Publish');
 
