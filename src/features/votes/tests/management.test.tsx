@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   pressButton,
@@ -124,6 +124,8 @@ test('a manager records a proxy ballot with its photo', async () => {
   await fillField('Proxy’s name', 'Sera Park');
   await pressText('Choose one');
   await pressText('Against');
+  // The field takes the choice only once the sheet has closed.
+  await waitFor(() => expect(screen.queryByText('Choose one')).toBeNull());
   await pressButton(/^Add photo/);
   await screen.findByRole('button', { name: /^Remove photo/ });
   await pressButton('Record ballot');
