@@ -3,6 +3,7 @@ import type { FileStore } from '../../src/shared/services';
 /** Fake files are `data:` URIs, which need no copy and survive a restart. */
 export const fakeFileStore: FileStore = {
   persistFile: async uri => uri,
+  hasFile: async uri => uri.startsWith('data:'),
   deleteFile: async () => undefined,
   async appendToForm(form, fieldName, file) {
     const response = await fetch(file.uri);

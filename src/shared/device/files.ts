@@ -36,6 +36,8 @@ export const nativeFileStore: FileStore = {
     return `file://${copyPath}`;
   },
 
+  hasFile: uri => exists(convertToPath(uri)),
+
   deleteFile: uri => deletePath(convertToPath(uri)),
 
   async appendToForm(form, fieldName, { uri, name, mimeType }) {

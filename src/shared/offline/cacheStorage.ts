@@ -30,7 +30,7 @@ function isUnsentDraft({ data, updatedAt }: CacheEntry): boolean {
 
 export type CacheStorage = ReturnType<typeof createCacheStorage>;
 
-/** Stores one account's query results, one entry per query. An update of the app starts with none. */
+/** Stores one account's query results, one entry per query. An update of the app keeps only drafts. */
 export function createCacheStorage(
   storage: KeyValueStorage,
   userId: string,
@@ -52,7 +52,10 @@ export function createCacheStorage(
     try {
       const text = await storage.getItem(key);
       const record = recordSchema.parse(JSON.parse(text ?? ''));
-      return record.version === version ? record : undefined;
+      // A draft is plain text, so it stays readable when an update changes the API's shapes.
+      return record.version === version || isUnsentDraft(record)
+        ? record
+        : undefined;
     } catch {
       return undefined;
     }

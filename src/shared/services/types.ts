@@ -86,6 +86,7 @@ export interface ImageResizer {
 export interface FileStore {
   /** Copies a temporary file to storage that survives a restart, and returns the copy's URI. */
   persistFile(uri: string): Promise<string>;
+  hasFile(uri: string): Promise<boolean>;
   /** Does nothing if the file does not exist. */
   deleteFile(uri: string): Promise<void>;
   /** Adds `file` to a multipart body under `fieldName`. */

@@ -29,7 +29,7 @@ export function WriteQueueProvider({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => {
-    const transport = createTransport(api, socket, queryClient);
+    const transport = createTransport(api, socket, queryClient, files);
     const actor = createActor(queueMachine, { input: { store, transport } });
     const retryNow = () => actor.send({ type: 'RETRY_NOW' });
     actor.start();
@@ -49,7 +49,7 @@ export function WriteQueueProvider({ children }: { children: ReactNode }) {
       socket.off('connect', retryNow);
       actor.stop();
     };
-  }, [api, appState, network, queryClient, socket, store]);
+  }, [api, appState, files, network, queryClient, socket, store]);
 
   return <WriteStoreContext value={store}>{children}</WriteStoreContext>;
 }

@@ -1,6 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { createNetworkError, type ApiClient, type AppSocket } from '../api';
+import {
+  ApiError,
+  createNetworkError,
+  type ApiClient,
+  type AppSocket,
+} from '../api';
+import { i18n } from '../i18n';
 import { invalidateResource } from '../query';
+import type { FileStore } from '../services';
 import type { WriteTransport } from './attemptWrite';
 import type { QueuedWrite } from './types';
 
@@ -29,9 +36,18 @@ export function createTransport(
   api: ApiClient,
   socket: AppSocket,
   queryClient: QueryClient,
+  files: FileStore,
 ): WriteTransport {
   return {
     async uploadImage({ buildingId }, file, signal) {
+      // The upload of a missing file fails as a network error, which would be retried forever.
+      if (!(await files.hasFile(file.uri))) {
+        throw new ApiError({
+          status: 422,
+          code: 'file_missing',
+          message: i18n.t('writeQueue:photoMissing'),
+        });
+      }
       const image = await api.upload('/buildings/{buildingId}/images', {
         path: { buildingId },
         file,

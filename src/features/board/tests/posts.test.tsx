@@ -34,9 +34,12 @@ async function writePost(body: string) {
   await pressButton('Post');
 }
 
-async function writePostWithPhotos(photoCount: number) {
+async function writePostWithPhotos(
+  photoCount: number,
+  uriPrefix = 'data:image/jpeg,',
+) {
   const images = Array.from({ length: photoCount }, (_, index) => ({
-    uri: `data:image/jpeg,${index}`,
+    uri: `${uriPrefix}${index}`,
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     sizeBytes: 1000,
@@ -127,6 +130,17 @@ test('a post is sent with its uploaded photo', async () => {
 
   await waitFor(() => expect(server.board.posts[0]?.images).toHaveLength(1));
   expect(server.board.posts[0]?.images).toEqual(server.images.uploadedIds);
+});
+
+test('a post whose photo file is missing fails with the reason', async () => {
+  await writePostWithPhotos(1, 'file:///missing/');
+
+  await pressButton('Post');
+
+  expect(
+    await screen.findByText(/^A photo is no longer on this phone/),
+  ).toBeOnTheScreen();
+  expect(server.board.posts).toEqual([]);
 });
 
 test('a sixth photo cannot be attached', async () => {

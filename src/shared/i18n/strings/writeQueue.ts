@@ -3,6 +3,8 @@ import type { Translation } from '../translation';
 export const en = {
   sending: 'Sending…',
   waiting: 'Waiting to send',
+  photoMissing:
+    'A photo is no longer on this phone. Edit the post and attach it again.',
   failed: {
     create: 'Not sent',
     update: 'Changes not saved',
@@ -39,6 +41,8 @@ export const en = {
 export const ko: Translation<typeof en> = {
   sending: '보내는 중…',
   waiting: '전송 대기 중',
+  photoMissing:
+    '휴대폰에서 사진을 찾을 수 없습니다. 글을 수정해 다시 첨부해 주세요.',
   failed: {
     create: '보내지 못했습니다',
     update: '수정 내용을 저장하지 못했습니다',

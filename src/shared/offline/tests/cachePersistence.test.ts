@@ -89,3 +89,20 @@ it('keeps a draft when the cache has more entries than its limit', async () => {
 
   expect(entries.map(entry => entry.data)).toContain('See you at');
 });
+
+it('keeps a draft across an update of the app', async () => {
+  const storage = createMemoryStorage();
+  await createCacheStorage(storage, 'user-a', '1.0').saveEntry({
+    queryKey: ['conversation', 'building', 'draft'],
+    data: 'See you at',
+    updatedAt: DRAFT_UPDATED_AT,
+  });
+
+  const entries = await createCacheStorage(
+    storage,
+    'user-a',
+    '1.1',
+  ).readEntries();
+
+  expect(entries.map(entry => entry.data)).toEqual(['See you at']);
+});
