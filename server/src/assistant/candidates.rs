@@ -80,16 +80,9 @@ async fn search_older_rows(
     if anchor_query.is_empty() {
         return Ok(Vec::new());
     }
-    if full_query == anchor_query {
-        return store.search_candidates(queries, &anchor_query).await;
-    }
-    // The searches are slowest for common terms, which is when both are needed.
-    let (mut candidates, full_matches) = tokio::try_join!(
-        store.search_candidates(queries, &anchor_query),
-        store.search_candidates(queries, &full_query),
-    )?;
-    if count_largest_source(&candidates) == MAX_RETURNED_MATCHES {
-        candidates.extend(full_matches);
+    let mut candidates = store.search_candidates(queries, &anchor_query).await?;
+    if count_largest_source(&candidates) == MAX_RETURNED_MATCHES && full_query != anchor_query {
+        candidates.extend(store.search_candidates(queries, &full_query).await?);
     }
     Ok(candidates)
 }
