@@ -19,4 +19,5 @@ CREATE TABLE calendar_events (
 );
 CREATE INDEX ON calendar_events
     (owner_id, building_id, coalesce(end_date, (end_at AT TIME ZONE 'UTC')::date));
-CREATE INDEX ON calendar_events USING gin (search_vector);
+-- One member's personal events are few, and a shared index would make each search read everyone's.
+CREATE INDEX ON calendar_events USING gin (search_vector) WHERE owner_id IS NULL;
